@@ -1,0 +1,47 @@
+import type { SystemClock } from '../../device/Device';
+import type { Storage } from '../../device/storage';
+
+/** The suffix is the format version. */
+const STORE_ID = 'liveness-failures-v1';
+const CHALLENGE_PERIOD_MS = 10 * 60_000;
+
+interface FailureTime {
+  epochMs: number;
+  monotonicMs: number;
+}
+
+/** Remembers who failed the passive check, so that showing a print repeatedly gains nothing. */
+export interface ChallengeMemory {
+  recordPassiveFailure(employeeId: string): void;
+  isChallengeRequired(employeeId: string): boolean;
+}
+
+export function createChallengeMemory(storage: Storage, clock: SystemClock): ChallengeMemory {
+  const store = storage.openStore(STORE_ID);
+
+  function isChallengeRequired(employeeId: string): boolean {
+    const json = store.getString(employeeId);
+    if (json === undefined) {
+      return false;
+    }
+    const failure: FailureTime = JSON.parse(json);
+    // The wall clock survives a restart, and the monotonic clock a change of the wall clock.
+    return [
+      clock.getEpochMs() - failure.epochMs,
+      clock.getMonotonicMs() - failure.monotonicMs,
+    ].some(elapsedMs => elapsedMs >= 0 && elapsedMs < CHALLENGE_PERIOD_MS);
+  }
+
+  return {
+    isChallengeRequired,
+    recordPassiveFailure(employeeId) {
+      const expiredIds = store.getAllKeys().filter(id => !isChallengeRequired(id));
+      expiredIds.forEach(id => store.remove(id));
+      const failure: FailureTime = {
+        epochMs: clock.getEpochMs(),
+        monotonicMs: clock.getMonotonicMs(),
+      };
+      store.set(employeeId, JSON.stringify(failure));
+    },
+  };
+}

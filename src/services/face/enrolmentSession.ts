@@ -1,0 +1,68 @@
+import { checkFrontalPose, type FaceHint, type Guidance } from './captureQuality';
+import { measureYaw } from './faceGeometry';
+import { isSamePerson } from './faceMatcher';
+import {
+  createFaceSession,
+  INITIAL_GUIDANCE,
+  type FaceSession,
+  type FaceSessionOptions,
+} from './faceSession';
+import type { FaceVector } from './faceVector';
+import { captureSteadyFace } from './steadyCapture';
+
+/** The person chooses the first side, so the guidance holds for mirrored frames too. */
+export const ENROLMENT_POSES = ['front', 'side', 'otherSide'] as const;
+export type EnrolmentPose = (typeof ENROLMENT_POSES)[number];
+
+/** The range of a side pose, as a change of yaw from the frontal capture. */
+const MIN_SIDE_YAW = 0.05;
+const MAX_SIDE_YAW = 0.3;
+
+export interface EnrolmentCapture {
+  vector: FaceVector;
+  jpeg: Uint8Array;
+  yaw: number;
+}
+
+export type EnrolmentState =
+  | ({ phase: 'capturing'; pose: EnrolmentPose; captures: EnrolmentCapture[] } & Guidance)
+  | { phase: 'completed'; captures: EnrolmentCapture[] }
+  | { phase: 'differentPeople' };
+
+function checkNextPose(yaw: number, [front, side]: EnrolmentCapture[]): FaceHint | null {
+  if (!front) {
+    return checkFrontalPose(yaw);
+  }
+  const turn = yaw - front.yaw;
+  const direction = side ? -Math.sign(side.yaw - front.yaw) : Math.sign(turn);
+  if (turn * direction >= MIN_SIDE_YAW) {
+    return Math.abs(turn) > MAX_SIDE_YAW ? 'turnedTooFar' : null;
+  }
+  return side ? 'turnToOtherSide' : 'turnToSide';
+}
+
+/** Captures one template for each of `ENROLMENT_POSES`. */
+export function createEnrolmentSession(options: FaceSessionOptions): FaceSession<EnrolmentState> {
+  return createFaceSession<EnrolmentState>(
+    options,
+    { phase: 'capturing', pose: 'front', captures: [], ...INITIAL_GUIDANCE },
+    async (source, setState) => {
+      let captures: EnrolmentCapture[] = [];
+      for (const pose of ENROLMENT_POSES) {
+        const { results, lastSample } = await captureSteadyFace(source, {
+          sampleCount: 1,
+          checkPose: yaw => checkNextPose(yaw, captures),
+          analyseSample: options.engine.embedFace,
+          onGuidance: guidance => setState({ phase: 'capturing', pose, captures, ...guidance }),
+        });
+        const [vector] = results;
+        if (!captures.every(capture => isSamePerson(capture.vector, vector))) {
+          return { phase: 'differentPeople' };
+        }
+        const yaw = measureYaw(lastSample.face.landmarks);
+        captures = [...captures, { vector, jpeg: lastSample.jpeg, yaw }];
+      }
+      return { phase: 'completed', captures };
+    },
+  );
+}

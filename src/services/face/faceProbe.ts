@@ -1,0 +1,37 @@
+import type { FaceEngine, FaceImage } from './faceEngine';
+import { isSamePerson } from './faceMatcher';
+import { averageVectors, type FaceVector } from './faceVector';
+
+/** The number of frames of the steady second that make one probe. */
+export const PROBE_FRAME_COUNT = 3;
+const MIN_LIVENESS_SCORE = 0.5;
+
+export interface FrameAnalysis {
+  vector: FaceVector;
+  livenessScore: number;
+}
+
+/** What one try knows about the face in front of the camera. */
+export interface FaceProbe {
+  vector: FaceVector;
+  isLive: boolean;
+}
+
+export async function analyseFrame(engine: FaceEngine, frame: FaceImage): Promise<FrameAnalysis> {
+  const [vector, livenessScore] = await Promise.all([
+    engine.embedFace(frame),
+    engine.scoreLiveness(frame),
+  ]);
+  return { vector, livenessScore };
+}
+
+/** Every frame must be live and of one person, so a live face cannot vouch for a print. */
+export function combineFrames(frames: FrameAnalysis[]): FaceProbe {
+  return {
+    vector: averageVectors(frames.map(frame => frame.vector)),
+    isLive: frames.every(
+      frame =>
+        frame.livenessScore >= MIN_LIVENESS_SCORE && isSamePerson(frame.vector, frames[0].vector),
+    ),
+  };
+}
