@@ -1,0 +1,3 @@
+export const attendanceTabScreen = (): null => null;
+
+export const attendanceRoutes = {};

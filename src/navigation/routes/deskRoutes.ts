@@ -1,0 +1,3 @@
+export const deskTabScreen = (): null => null;
+
+export const deskRoutes = {};

@@ -1,0 +1,3 @@
+export const peopleTabScreen = (): null => null;
+
+export const peopleRoutes = {};

@@ -1,0 +1,3 @@
+export const rollCallStaffRoutes = {};
+
+export const rollCallKioskRoutes = {};

@@ -1,0 +1,3 @@
+export const settingsTabScreen = (): null => null;
+
+export const settingsRoutes = {};

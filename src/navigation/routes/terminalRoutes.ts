@@ -1,0 +1,3 @@
+export const terminalStaffRoutes = {};
+
+export const terminalKioskRoutes = {};
