@@ -1,0 +1,71 @@
+import type { PunchBatchResponse } from '../../redux/api/generatedApi';
+import type { QueueItemOf } from './queueItem';
+import type { SenderContext } from './senderContext';
+import { assertAcknowledged, getRefusalCode } from './terminalClient';
+
+export const MAX_BATCH_SIZE = 500;
+
+type PunchItem = QueueItemOf<'punch'>;
+
+/** Keeps sent punches in their employees' histories until the next refresh includes them. */
+function cacheSentPunches({ cache }: SenderContext, items: PunchItem[]): void {
+  for (const employeeId of new Set(items.map(item => item.punch.employeeId))) {
+    const employee = cache.employees.get(employeeId);
+    if (employee) {
+      const cachedIds = new Set(employee.recentPunches.map(punch => punch.id));
+      const sentPunches = items
+        .filter(({ punch }) => punch.employeeId === employeeId && !cachedIds.has(punch.id))
+        .map(({ punch }) => ({ id: punch.id, kind: punch.kind, at: punch.at }));
+      const recentPunches = [...employee.recentPunches, ...sentPunches];
+      cache.employees.set(employeeId, { ...employee, recentPunches });
+    }
+  }
+}
+
+async function sendBatch(context: SenderContext, items: PunchItem[]): Promise<void> {
+  let response: PunchBatchResponse;
+  try {
+    response = await context.sendRequest({
+      method: 'POST',
+      url: '/punches/batch',
+      data: { punches: items.map(item => item.punch) },
+    });
+  } catch (error) {
+    await isolateRefusedPunches(context, items, getRefusalCode(error));
+    return;
+  }
+  const storedItems: PunchItem[] = [];
+  items.forEach((item, index) => {
+    const result = response.results[index];
+    assertAcknowledged(result.id, item.id);
+    if (result.status === 'rejected') {
+      context.queue.setFailureCode(item.id, result.code ?? result.status);
+    } else {
+      storedItems.push(item);
+    }
+  });
+  cacheSentPunches(context, storedItems);
+  storedItems.forEach(item => context.queue.removeItem(item.id));
+}
+
+/** One malformed punch makes the server refuse a whole request, so the batch is bisected. */
+async function isolateRefusedPunches(
+  context: SenderContext,
+  items: PunchItem[],
+  refusalCode: string,
+): Promise<void> {
+  if (items.length === 1) {
+    context.queue.setFailureCode(items[0].id, refusalCode);
+    return;
+  }
+  const middleIndex = Math.floor(items.length / 2);
+  await sendBatch(context, items.slice(0, middleIndex));
+  await sendBatch(context, items.slice(middleIndex));
+}
+
+export async function sendPendingPunches(context: SenderContext): Promise<void> {
+  const items = context.queue.listPendingItems(context.siteId, ['punch']);
+  for (let startIndex = 0; startIndex < items.length; startIndex += MAX_BATCH_SIZE) {
+    await sendBatch(context, items.slice(startIndex, startIndex + MAX_BATCH_SIZE));
+  }
+}

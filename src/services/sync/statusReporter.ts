@@ -1,0 +1,48 @@
+import type { TerminalStatusReport, TerminalStatusReceipt } from '../../redux/api/generatedApi';
+import type { Pairing, TerminalDevice, TerminalStores } from '../terminal/terminalStores';
+import type { SendRequest } from './terminalClient';
+
+/** An unchanged status is repeated at most this often. */
+const MIN_REPEAT_INTERVAL_MS = 30_000;
+
+/** Reports the queue's counts, and corrects the clock from the response. */
+export type ReportStatus = (hasBacklog: boolean) => Promise<void>;
+
+export function createStatusReporter(
+  { device, stores, pairing }: { device: TerminalDevice; stores: TerminalStores; pairing: Pairing },
+  sendRequest: SendRequest,
+): ReportStatus {
+  let lastReportJson = '';
+  let lastSentAtMs = 0;
+
+  return async function reportStatus(hasBacklog) {
+    const { pendingCount, failedCount, failedRecordCount } = stores.queue.getCounts(
+      pairing.site.id,
+    );
+    const report: TerminalStatusReport = {
+      appVersion: device.appVersion,
+      pendingCount,
+      failedCount,
+      hasUnsentRecords: hasBacklog || failedRecordCount > 0,
+    };
+    const reportJson = JSON.stringify(report);
+    const sentAtMs = device.clock.getMonotonicMs();
+    if (reportJson === lastReportJson && sentAtMs - lastSentAtMs < MIN_REPEAT_INTERVAL_MS) {
+      return;
+    }
+    // The server may store this report even if its response is lost.
+    lastReportJson = '';
+    const { serverTime } = await sendRequest<TerminalStatusReceipt>({
+      method: 'POST',
+      url: '/terminals/status',
+      data: report,
+    });
+    const serverEpochMs = Date.parse(serverTime);
+    if (Number.isNaN(serverEpochMs)) {
+      throw new RangeError(`serverTime must be an RFC 3339 instant, got ${serverTime}`);
+    }
+    stores.clock.applyServerTime(serverEpochMs, sentAtMs);
+    lastReportJson = reportJson;
+    lastSentAtMs = sentAtMs;
+  };
+}

@@ -1,0 +1,49 @@
+import type { Visit, VisitCreate } from '../../redux/api/generatedApi';
+import { toKioskVisit } from '../visit/openVisits';
+import type { KioskCache } from './kioskCache';
+import type { QueueItemOf } from './queueItem';
+import type { SenderContext } from './senderContext';
+import { assertAcknowledged, getRefusalCode } from './terminalClient';
+
+/** Keeps the effects of a sent visit in the cache until the next refresh includes them. */
+export function cacheSentVisit(cache: KioskCache, request: VisitCreate, visit: Visit): void {
+  if (visit.status === 'pending' || visit.status === 'onSite') {
+    cache.openVisits.set(visit.id, toKioskVisit(request, visit));
+  }
+  const invitation = request.invitationId && cache.invitations.get(request.invitationId);
+  if (invitation) {
+    cache.invitations.set(invitation.id, { ...invitation, status: 'used' });
+  }
+}
+
+async function sendVisit(context: SenderContext, item: QueueItemOf<'visit'>): Promise<void> {
+  const visit = await context.sendRequest<Visit>({
+    method: 'POST',
+    url: '/visits',
+    data: item.visit,
+  });
+  assertAcknowledged(visit.id, item.id);
+  cacheSentVisit(context.cache, item.visit, visit);
+}
+
+async function sendCheckout(context: SenderContext, item: QueueItemOf<'checkout'>): Promise<void> {
+  const visit = await context.sendRequest<Visit>({
+    method: 'POST',
+    url: `/visits/${item.visitId}/checkout`,
+    data: { checkOutAt: item.createdAt },
+  });
+  assertAcknowledged(visit.id, item.visitId);
+  context.cache.openVisits.remove(item.visitId);
+}
+
+/** Sends check-ins and checkouts in queue order, so a checkout follows its check-in. */
+export async function sendPendingVisits(context: SenderContext): Promise<void> {
+  for (const item of context.queue.listPendingItems(context.siteId, ['visit', 'checkout'])) {
+    try {
+      await (item.type === 'visit' ? sendVisit(context, item) : sendCheckout(context, item));
+      context.queue.removeItem(item.id);
+    } catch (error) {
+      context.queue.setFailureCode(item.id, getRefusalCode(error));
+    }
+  }
+}
