@@ -10,12 +10,12 @@ export function Logo({ size = 84 }: { size?: number }): ReactElement {
   const { colors } = useTheme();
   return (
     <View accessible role="img" aria-label={t('appName')}>
-      <Svg width={size} height={size} viewBox="0 0 84 84">
-        <Rect x={2} y={5} width={80} height={16} rx={6} fill={colors.primary} />
-        <Rect x={11} y={27} width={12} height={52} rx={5} fill={colors.text} />
-        <Rect x={61} y={27} width={12} height={52} rx={5} fill={colors.text} />
-        <Circle cx={42} cy={44} r={9} fill={colors.primary} />
-        <Path d="M28.5 79v-8a13.5 13.5 0 0 1 27 0v8z" fill={colors.primary} />
+      <Svg width={size} height={size} viewBox="3 3 42 42">
+        <Rect x={3} y={5} width={42} height={8} rx={3} fill={colors.primary} />
+        <Rect x={8} y={16} width={6} height={27} rx={3} fill={colors.text} />
+        <Rect x={34} y={16} width={6} height={27} rx={3} fill={colors.text} />
+        <Circle cx={24} cy={25} r={4.6} fill={colors.primary} />
+        <Path d="M17 43v-4a7 7 0 0 1 14 0v4z" fill={colors.primary} />
       </Svg>
     </View>
   );

@@ -9,6 +9,7 @@ import people from './people.json';
 import rollCall from './rollCall.json';
 import settings from './settings.json';
 import setup from './setup.json';
+import startup from './startup.json';
 import terminal from './terminal.json';
 import visitor from './visitor.json';
 
@@ -24,6 +25,7 @@ export const ENGLISH_RESOURCES = {
   rollCall,
   settings,
   setup,
+  startup,
   terminal,
   visitor,
 };
