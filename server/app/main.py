@@ -1,0 +1,75 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, closing
+
+from fastapi import FastAPI
+
+from app.attendance.router import router as attendance_router
+from app.audit.router import router as audit_router
+from app.auth.router import router as auth_router
+from app.core.body_limit import BodyLimitMiddleware
+from app.core.error_handlers import ERROR_RESPONSES, register_error_handlers
+from app.core.runtime import Runtime
+from app.core.settings import Settings
+from app.employee_import.router import router as employee_import_router
+from app.employees.router import router as employees_router
+from app.health.router import router as health_router
+from app.invitations.router import router as invitations_router
+from app.photos.router import router as photos_router
+from app.punches.router import router as punches_router
+from app.roll_calls.router import router as roll_calls_router
+from app.sites.router import router as sites_router
+from app.sync.router import router as sync_router
+from app.terminals.router import router as terminals_router
+from app.timesheets.router import router as timesheets_router
+from app.users.router import router as users_router
+from app.visits.router import router as visits_router
+
+ROUTERS = [
+    health_router,
+    auth_router,
+    users_router,
+    sites_router,
+    terminals_router,
+    sync_router,
+    employee_import_router,
+    employees_router,
+    punches_router,
+    attendance_router,
+    timesheets_router,
+    visits_router,
+    invitations_router,
+    roll_calls_router,
+    photos_router,
+    audit_router,
+]
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    with closing(app.state.runtime):
+        yield
+
+
+def create_http_api() -> FastAPI:
+    """Return the routes without a runtime, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Lintel",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=lambda route: route.name,
+        # The interactive pages load their scripts from a third party.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(runtime: Runtime | None = None) -> FastAPI:
+    app = create_http_api()
+    app.state.runtime = runtime or Runtime(Settings())
+    return app

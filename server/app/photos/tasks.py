@@ -1,0 +1,3 @@
+from app.core.sweeps import Sweep
+
+SWEEPS: list[Sweep] = []

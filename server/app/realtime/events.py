@@ -1,0 +1,47 @@
+from collections.abc import Iterable
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import JsonValue
+from sqlmodel import Session
+
+from app.core.runtime import run_after_commit
+from app.sites.models import Site
+from app.users.models import UserRole
+
+
+class EventName(StrEnum):
+    VISIT_CREATED = "visit:created"
+    VISIT_UPDATED = "visit:updated"
+    PUNCH_CREATED = "punch:created"
+    PUNCH_UPDATED = "punch:updated"
+    EMPLOYEE_UPDATED = "employee:updated"
+    SITE_UPDATED = "site:updated"
+    TERMINAL_UPDATED = "terminal:updated"
+    INVITATION_UPDATED = "invitation:updated"
+    ROLL_CALL_UPDATED = "rollCall:updated"
+
+
+EVENTS_HIDDEN_FROM_RECEPTIONISTS = {EventName.PUNCH_CREATED, EventName.PUNCH_UPDATED}
+
+
+def get_terminal_room(site_id: UUID) -> str:
+    return f"site:{site_id}:terminal"
+
+
+def get_staff_room(organisation_id: UUID, role: UserRole) -> str:
+    return f"organisation:{organisation_id}:{role}"
+
+
+def publish_event(
+    session: Session, site_id: UUID, name: EventName, ids: Iterable[UUID] = ()
+) -> None:
+    """Send `{siteId, ids}` to the site's terminals and staff once `session` has committed."""
+    organisation_id = session.get_one(Site, site_id).organisation_id
+    rooms = [get_terminal_room(site_id), get_staff_room(organisation_id, UserRole.ADMIN)]
+    if name not in EVENTS_HIDDEN_FROM_RECEPTIONISTS:
+        rooms.append(get_staff_room(organisation_id, UserRole.RECEPTIONIST))
+    payload: JsonValue = {"siteId": str(site_id), "ids": [str(row_id) for row_id in ids]}
+    run_after_commit(
+        session, lambda runtime: runtime.event_publisher.emit_event(name, payload, rooms)
+    )

@@ -1,0 +1,1 @@
+"""Temporary databases and server processes for the tests, benchmarks and fault runs."""

@@ -1,0 +1,24 @@
+from collections.abc import Sequence
+from io import BytesIO
+
+import bcrypt
+import numpy as np
+from PIL import Image
+
+from app.core.face_vectors import VECTOR_DIMENSION, VECTOR_DTYPE
+
+MODEL_ID = "sample-model"
+PIN_HASH = bcrypt.hashpw(b"123456", bcrypt.gensalt(6)).decode()
+
+
+def create_vector(seed: int | Sequence[int] = 0) -> bytes:
+    """Return a unit vector. Those of different seeds are nearly orthogonal."""
+    components = np.random.default_rng(seed).standard_normal(VECTOR_DIMENSION)
+    components /= np.linalg.norm(components)
+    return components.astype(VECTOR_DTYPE).tobytes()
+
+
+def create_jpeg(width: int = 64, height: int = 48) -> bytes:
+    output = BytesIO()
+    Image.radial_gradient("L").resize((width, height)).convert("RGB").save(output, "JPEG")
+    return output.getvalue()
