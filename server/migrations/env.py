@@ -7,7 +7,7 @@ from sqlalchemy import NullPool, create_engine
 from sqlmodel import AutoString, SQLModel, UTCDateTime
 
 from app.core.database import parse_database_url
-from app.core.settings import DatabaseSettings
+from app.core.settings import DatabaseSettings, load_settings
 
 
 def render_item(_kind: str, item: object, _context: object) -> str | Literal[False]:
@@ -23,7 +23,10 @@ def run_migrations() -> None:
     # Importing a domain's models registers its tables in the metadata.
     for path in sorted(Path(__file__).parent.parent.glob("app/*/models.py")):
         import_module(f"app.{path.parent.name}.models")
-    database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+    database_url = (
+        context.config.attributes.get("database_url")
+        or load_settings(DatabaseSettings).database_url
+    )
     engine = create_engine(parse_database_url(database_url), poolclass=NullPool)
     with engine.connect() as connection:
         context.configure(connection, target_metadata=SQLModel.metadata, render_item=render_item)

@@ -33,6 +33,7 @@ class AuditEntryResponse(ApiModel):
     id: UUID
     at: datetime
     action: AuditAction
+    category: AuditCategory
     site_id: UUID | None
     actor_id: UUID
     actor_name: str

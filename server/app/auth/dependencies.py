@@ -4,10 +4,13 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from app.auth.callers import Caller, authenticate_caller
-from app.core.dependencies import CurrentRuntime, DatabaseSession
+from app.core.dependencies import CurrentRuntime, DatabaseSession, limit_concurrency
 from app.core.errors import ForbiddenError, UnauthorisedError
 from app.terminals.models import Terminal
 from app.users.models import AppUser, UserRole
+
+# A hash occupies a core for a quarter of a second, so a flood of logins must not delay punches.
+PASSWORD_HASHING_LIMIT = limit_concurrency(2)
 
 bearer_scheme = HTTPBearer(auto_error=False, description="An access token or a terminal token")
 

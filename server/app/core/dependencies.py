@@ -1,9 +1,9 @@
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Query, Request
+from fastapi import Depends, Query, Request, params
 from sqlmodel import Session
 
 from app.core.database import POOL_SIZE
@@ -34,3 +34,12 @@ DatabaseSession = Annotated[
     Session, Depends(open_session, scope="function", max_concurrency=POOL_SIZE)
 ]
 SiteIdQuery = Annotated[UUID, Query(alias="siteId")]
+
+
+def limit_concurrency(max_requests: int) -> params.Depends:
+    """Return a route dependency that queues requests before they take a database connection."""
+
+    async def hold_slot() -> AsyncIterator[None]:
+        yield
+
+    return params.Depends(hold_slot, scope="function", max_concurrency=max_requests)

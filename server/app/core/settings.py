@@ -1,8 +1,10 @@
 from pathlib import Path
-from typing import Literal, Self
+from typing import Literal, Self, TypeVar
 
-from pydantic import Field, SecretStr, model_validator
+from pydantic import Field, SecretStr, ValidationError, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
 class DatabaseSettings(BaseSettings):
@@ -40,3 +42,15 @@ class Settings(DatabaseSettings):
         if self.smtp_host and not self.smtp_from:
             raise ValueError(f"SMTP_FROM is required because SMTP_HOST is {self.smtp_host!r}")
         return self
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the environment and .env, or exit with one line for each invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        lines = [
+            ": ".join([*(str(name).upper() for name in problem["loc"]), problem["msg"]])
+            for problem in error.errors()
+        ]
+        raise SystemExit("\n  ".join(["Invalid settings:", *lines])) from None

@@ -1,3 +1,50 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID, uuid4
 
-router = APIRouter(tags=["photos"])
+from fastapi import APIRouter, Form, Path, Response, UploadFile
+
+from app.auth.dependencies import CurrentStaff, CurrentTerminal
+from app.core.dependencies import CurrentRuntime, CurrentTime, DatabaseSession, limit_concurrency
+from app.core.schemas import ApiModel
+from app.photos import service
+from app.photos.images import sanitise_image
+
+router = APIRouter(prefix="/photos", tags=["photos"])
+
+JPEG_CONTENT = {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}
+# A decoded image takes up to 64 MB.
+DECODING_LIMIT = limit_concurrency(2)
+
+
+class PhotoResponse(ApiModel):
+    photo_key: UUID
+
+
+@router.post("", status_code=201, dependencies=[DECODING_LIMIT])
+def upload_photo(
+    file: UploadFile,
+    terminal: CurrentTerminal,
+    session: DatabaseSession,
+    runtime: CurrentRuntime,
+    now: CurrentTime,
+    id: Annotated[UUID | None, Form()] = None,
+) -> PhotoResponse:
+    """Store a JPEG or PNG. `id` becomes the `photoKey` and makes the upload idempotent."""
+    photo_key = id or uuid4()
+    jpeg = sanitise_image(file.file)
+    photo_directory = runtime.settings.photo_directory
+    service.store_photo(session, photo_directory, terminal.site_id, photo_key, jpeg, now)
+    return PhotoResponse(photo_key=photo_key)
+
+
+@router.get("/{photoKey}", response_class=Response, responses={200: {"content": JPEG_CONTENT}})
+def get_photo(
+    photo_key: Annotated[UUID, Path(alias="photoKey")],
+    user: CurrentStaff,
+    session: DatabaseSession,
+    runtime: CurrentRuntime,
+) -> Response:
+    """Return the image. A receptionist can read visitors' photos only."""
+    jpeg = service.read_photo(session, runtime.settings.photo_directory, user, photo_key)
+    # A cached copy would outlive retention and erasure.
+    return Response(jpeg, media_type="image/jpeg", headers={"Cache-Control": "no-store"})

@@ -6,6 +6,7 @@ from pydantic import JsonValue
 from sqlmodel import Session
 
 from app.core.runtime import run_after_commit
+from app.realtime.rooms import get_staff_room, get_terminal_room
 from app.sites.models import Site
 from app.users.models import UserRole
 
@@ -23,14 +24,6 @@ class EventName(StrEnum):
 
 
 EVENTS_HIDDEN_FROM_RECEPTIONISTS = {EventName.PUNCH_CREATED, EventName.PUNCH_UPDATED}
-
-
-def get_terminal_room(site_id: UUID) -> str:
-    return f"site:{site_id}:terminal"
-
-
-def get_staff_room(organisation_id: UUID, role: UserRole) -> str:
-    return f"organisation:{organisation_id}:{role}"
 
 
 def publish_event(

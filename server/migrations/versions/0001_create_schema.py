@@ -265,11 +265,22 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("site_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.String(), nullable=True),
+        sa.Column("company", sa.String(), nullable=True),
+        sa.Column("phone", sa.String(), nullable=True),
         sa.Column("photo_key", sa.Uuid(), nullable=True),
+        sa.Column("face_vector", sa.LargeBinary(), nullable=True),
+        sa.Column("model_id", sa.String(), nullable=True),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_visitors_site_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_visitors")),
     )
-    op.create_index(op.f("ix_visitors_photo_key"), "visitors", ["photo_key"], unique=False)
+    op.create_index(
+        op.f("ix_visitors_photo_key"),
+        "visitors",
+        ["photo_key"],
+        unique=False,
+        postgresql_where=sa.text("photo_key IS NOT NULL"),
+    )
     op.create_table(
         "face_templates",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -284,6 +295,70 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_face_templates_employee_id"), "face_templates", ["employee_id"], unique=False
+    )
+    op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "expected",
+                "used",
+                "cancelled",
+                name="invitation_status",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("site_date", sa.Date(), nullable=False),
+        sa.Column("host_employee_id", sa.Uuid(), nullable=False),
+        sa.Column("visitor_name", sa.String(), nullable=True),
+        sa.Column("company", sa.String(), nullable=True),
+        sa.Column("email", sa.String(), nullable=True),
+        sa.Column("purpose", sa.String(), nullable=True),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("emailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "change_txid",
+            sa.BigInteger(),
+            server_default=sa.text("pg_current_xact_id()::text::bigint"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_invitations_created_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["host_employee_id"], ["employees.id"], name=op.f("fk_invitations_host_employee_id")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_invitations_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("site_id", "code", name=op.f("uq_invitations_site_id_code")),
+    )
+    op.create_index(
+        op.f("ix_invitations_scheduled_at"),
+        "invitations",
+        ["scheduled_at"],
+        unique=False,
+        postgresql_where=sa.text("email IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_invitations_site_id_change_txid"),
+        "invitations",
+        ["site_id", "change_txid"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invitations_site_id_site_date"),
+        "invitations",
+        ["site_id", "site_date"],
+        unique=False,
     )
     op.create_table(
         "punches",
@@ -315,6 +390,12 @@ def upgrade() -> None:
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("has_clock_skew", sa.Boolean(), nullable=False),
+        sa.Column(
+            "listed_at",
+            sa.DateTime(timezone=True),
+            sa.Computed("CASE WHEN has_clock_skew THEN received_at ELSE at END", persisted=True),
+            nullable=False,
+        ),
         sa.Column("is_overnight", sa.Boolean(), nullable=False),
         sa.Column("photo_key", sa.Uuid(), nullable=True),
         sa.Column("edited_by", sa.Uuid(), nullable=True),
@@ -349,23 +430,169 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_punches_site_id_change_txid"), "punches", ["site_id", "change_txid"], unique=False
     )
+    op.create_index(
+        op.f("ix_punches_site_id_listed_at"), "punches", ["site_id", "listed_at"], unique=False
+    )
+    op.create_table(
+        "punch_corrections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("punch_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "added",
+                "edited",
+                "voided",
+                name="correction_action",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("corrected_by", sa.Uuid(), nullable=False),
+        sa.Column("corrected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "in", "out", name="punch_kind", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("previous_kind", sa.String(), nullable=True),
+        sa.Column("previous_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "previous_method",
+            sa.Enum(
+                "face",
+                "pin",
+                "admin",
+                name="punch_method",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["corrected_by"], ["users.id"], name=op.f("fk_punch_corrections_corrected_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["punch_id"], ["punches.id"], name=op.f("fk_punch_corrections_punch_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_punch_corrections")),
+    )
+    op.create_index(
+        op.f("ix_punch_corrections_punch_id"), "punch_corrections", ["punch_id"], unique=False
+    )
     op.create_table(
         "visits",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("terminal_id", sa.Uuid(), nullable=False),
         sa.Column("visitor_id", sa.Uuid(), nullable=False),
+        sa.Column("host_employee_id", sa.Uuid(), nullable=False),
+        sa.Column("invitation_id", sa.Uuid(), nullable=True),
+        sa.Column("purpose", sa.String(), nullable=True),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "verified",
+                "rejected",
+                "onSite",
+                "checkedOut",
+                "expired",
+                name="visit_status",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("agreement_accepted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("agreement_version", sa.Integer(), nullable=False),
+        sa.Column("check_in_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("verified_by", sa.Uuid(), nullable=True),
+        sa.Column(
+            "id_type",
+            sa.Enum(
+                "passport",
+                "nationalId",
+                "driving",
+                "other",
+                name="id_type",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("id_last4", sa.String(), nullable=True),
+        sa.Column("rejected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rejected_by", sa.Uuid(), nullable=True),
+        sa.Column("reject_reason", sa.String(), nullable=True),
+        sa.Column("check_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_out_by", sa.Uuid(), nullable=True),
+        sa.Column(
+            "change_txid",
+            sa.BigInteger(),
+            server_default=sa.text("pg_current_xact_id()::text::bigint"),
+            nullable=False,
+        ),
+        sa.CheckConstraint("id_last4 ~ '^[A-Z0-9]{4}$'", name=op.f("ck_visits_id_last4")),
+        sa.ForeignKeyConstraint(
+            ["checked_out_by"], ["users.id"], name=op.f("fk_visits_checked_out_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["host_employee_id"], ["employees.id"], name=op.f("fk_visits_host_employee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["invitation_id"], ["invitations.id"], name=op.f("fk_visits_invitation_id")
+        ),
+        sa.ForeignKeyConstraint(["rejected_by"], ["users.id"], name=op.f("fk_visits_rejected_by")),
         sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_visits_site_id")),
+        sa.ForeignKeyConstraint(
+            ["terminal_id"], ["terminals.id"], name=op.f("fk_visits_terminal_id")
+        ),
+        sa.ForeignKeyConstraint(["verified_by"], ["users.id"], name=op.f("fk_visits_verified_by")),
         sa.ForeignKeyConstraint(["visitor_id"], ["visitors.id"], name=op.f("fk_visits_visitor_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_visits")),
+        sa.UniqueConstraint("invitation_id", name=op.f("uq_visits_invitation_id")),
+        sa.UniqueConstraint("visitor_id", name=op.f("uq_visits_visitor_id")),
     )
-    op.create_index(op.f("ix_visits_visitor_id"), "visits", ["visitor_id"], unique=False)
+    op.create_index(
+        op.f("ix_visits_site_id_change_txid"), "visits", ["site_id", "change_txid"], unique=False
+    )
+    op.create_index(
+        op.f("ix_visits_site_id_check_in_at_id"),
+        "visits",
+        ["site_id", "check_in_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_visits_open_code",
+        "visits",
+        ["site_id", "code"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending', 'onSite')"),
+    )
     # A vector is just over the TOAST threshold; out of line, each row would cost an index lookup.
     op.execute("ALTER TABLE face_templates ALTER COLUMN vector SET STORAGE PLAIN")
 
 
 def downgrade() -> None:
     op.drop_table("visits")
+    op.drop_table("punch_corrections")
     op.drop_table("punches")
+    op.drop_table("invitations")
     op.drop_table("face_templates")
     op.drop_table("visitors")
     op.drop_table("terminals")
