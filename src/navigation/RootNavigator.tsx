@@ -1,60 +1,25 @@
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
 
 import { ToastProvider } from '../components/feedback/ToastProvider';
+import { useBackButtonBlock } from '../hooks/kiosk/useBackButtonBlock';
+import { useKioskMode } from '../hooks/kiosk/useKioskMode';
+import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
 import { useTheme } from '../themes/ThemeProvider';
-import { attendanceRoutes } from './routes/attendanceRoutes';
-import { authRoutes } from './routes/authRoutes';
-import { deskRoutes } from './routes/deskRoutes';
-import { kioskRoutes } from './routes/kioskRoutes';
-import { peopleRoutes } from './routes/peopleRoutes';
-import { rollCallKioskRoutes, rollCallStaffRoutes } from './routes/rollCallRoutes';
-import { settingsRoutes } from './routes/settingsRoutes';
-import { setupRoutes } from './routes/setupRoutes';
-import { terminalKioskRoutes, terminalStaffRoutes } from './routes/terminalRoutes';
-import { visitorRoutes } from './routes/visitorRoutes';
-import { StaffTabs } from './StaffTabs';
-import { useIsKiosk, useIsSignedOut, useIsSiteSetup, useIsStaff } from './useRouteConditions';
-
-/** Exactly one group exists at a time, and its first screen is the initial route. */
-const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
-  groups: {
-    SignedOut: { if: useIsSignedOut, screens: authRoutes },
-    SiteSetup: { if: useIsSiteSetup, screens: setupRoutes },
-    Staff: {
-      if: useIsStaff,
-      screens: {
-        StaffTabs,
-        ...peopleRoutes,
-        ...attendanceRoutes,
-        ...deskRoutes,
-        ...settingsRoutes,
-        ...terminalStaffRoutes,
-        ...rollCallStaffRoutes,
-      },
-    },
-    Kiosk: {
-      if: useIsKiosk,
-      screenOptions: { animation: 'fade', gestureEnabled: false, autoHideHomeIndicator: true },
-      screens: { ...kioskRoutes, ...visitorRoutes, ...terminalKioskRoutes, ...rollCallKioskRoutes },
-    },
-  },
-});
-
-type RootStackType = typeof RootStack;
-
-declare module '@react-navigation/core' {
-  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
-  interface RootNavigator extends RootStackType {}
-}
+import { RootStack } from './RootStack';
+import { useIsKiosk } from './useRouteConditions';
 
 const Navigation = createStaticNavigation(RootStack);
 
-export function RootNavigator({ onReady }: { onReady?: () => void }): ReactElement {
+interface RootNavigatorProps {
+  /** Called once there is something to show, which may be the recovery screen. */
+  onReady: () => void;
+}
+
+function ThemedNavigation({ onReady }: RootNavigatorProps): ReactElement {
   const { name, colors } = useTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -64,10 +29,26 @@ export function RootNavigator({ onReady }: { onReady?: () => void }): ReactEleme
     }),
     [colors, name],
   );
+  useBackButtonBlock(useIsKiosk());
+  return <Navigation theme={navigationTheme} onReady={onReady} />;
+}
+
+export function RootNavigator({ onReady }: RootNavigatorProps): ReactElement {
+  const theme = useTheme();
+  const isKiosk = useIsKiosk();
+  useKioskMode(isKiosk);
   return (
     <ToastProvider>
-      <StatusBar barStyle={name === 'dark' ? 'light-content' : 'dark-content'} />
-      <Navigation theme={navigationTheme} onReady={onReady} />
+      <StatusBar barStyle={theme.name === 'dark' ? 'light-content' : 'dark-content'} />
+      <ErrorBoundary
+        resetKeys={[isKiosk]}
+        onError={() => onReady()}
+        fallbackRender={({ resetErrorBoundary }) => (
+          <RecoveryScreen isKiosk={isKiosk} onRestart={resetErrorBoundary} />
+        )}
+      >
+        <ThemedNavigation onReady={onReady} />
+      </ErrorBoundary>
     </ToastProvider>
   );
 }

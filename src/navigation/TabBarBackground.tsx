@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../themes/ThemeProvider';
 import { useLayoutSize } from '../themes/useLayoutSize';
@@ -21,6 +21,7 @@ export function TabBarBackground({ height, hasNotch }: TabBarBackgroundProps): R
   const outline = `M -1 0.5 ${notch} H ${width + 1} V ${height + 1} H -1 Z`;
   return (
     <Svg width={width} height={height}>
+      <Rect width={width} height={height} fill={colors.background} />
       <Path d={outline} fill={colors.tabBar} stroke={colors.border} />
     </Svg>
   );

@@ -58,7 +58,7 @@ export function TextField({
       hint={hint}
       error={error}
     >
-      <View style={[boxStyle, (isSecret || Boolean(trailing)) && styles.boxWithButton]}>
+      <View style={[boxStyle, (isSecret || Boolean(trailing)) && { paddingRight: 4 }]}>
         {icon && <Icon icon={icon} color="textMuted" />}
         <TextInput
           aria-label={label}
@@ -100,7 +100,6 @@ export function TextField({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  boxWithButton: { paddingRight: 4 },
   input: {
     flex: 1,
     minWidth: 0,

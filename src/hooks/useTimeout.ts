@@ -1,0 +1,13 @@
+import { useEffect, useEffectEvent } from 'react';
+
+/** Calls `onTimeout` once, `delayMs` after mount. A null `delayMs` turns the timer off. */
+export function useTimeout(onTimeout: () => void, delayMs: number | null): void {
+  const handleTimeout = useEffectEvent(onTimeout);
+  useEffect(() => {
+    if (delayMs === null) {
+      return undefined;
+    }
+    const timer = setTimeout(() => handleTimeout(), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs]);
+}
