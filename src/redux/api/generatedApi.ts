@@ -5,6 +5,8 @@ export const addTagTypes = [
   'users',
   'sites',
   'terminals',
+  'sync',
+  'employees',
   'punches',
   'visits',
   'invitations',
@@ -186,7 +188,7 @@ const injectedRtkApi = api
       }),
       updateTerminal: build.mutation<UpdateTerminalApiResponse, UpdateTerminalApiArg>({
         query: queryArg => ({
-          url: `/terminals/${encodeURIComponent(String(queryArg.terminalId))}`,
+          url: `/terminals/${encodeURIComponent(String(queryArg.id))}`,
           method: 'PATCH',
           body: queryArg.terminalUpdate,
         }),
@@ -194,10 +196,113 @@ const injectedRtkApi = api
       }),
       revokeTerminal: build.mutation<RevokeTerminalApiResponse, RevokeTerminalApiArg>({
         query: queryArg => ({
-          url: `/terminals/${encodeURIComponent(String(queryArg.terminalId))}`,
+          url: `/terminals/${encodeURIComponent(String(queryArg.id))}`,
           method: 'DELETE',
         }),
         invalidatesTags: ['terminals'],
+      }),
+      listTemplates: build.query<ListTemplatesApiResponse, ListTemplatesApiArg>({
+        query: queryArg => ({
+          url: `/sites/${encodeURIComponent(String(queryArg.id))}/templates`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['sync'],
+      }),
+      getKioskData: build.query<GetKioskDataApiResponse, GetKioskDataApiArg>({
+        query: queryArg => ({
+          url: `/sites/${encodeURIComponent(String(queryArg.id))}/kiosk-data`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['sync'],
+      }),
+      importEmployees: build.mutation<ImportEmployeesApiResponse, ImportEmployeesApiArg>({
+        query: queryArg => ({
+          url: `/employees/import`,
+          method: 'POST',
+          body: queryArg.bodyImportEmployees,
+          params: {
+            siteId: queryArg.siteId,
+            dryRun: queryArg.dryRun,
+            skipErrors: queryArg.skipErrors,
+          },
+        }),
+        invalidatesTags: ['employees'],
+      }),
+      createEmployee: build.mutation<CreateEmployeeApiResponse, CreateEmployeeApiArg>({
+        query: queryArg => ({
+          url: `/employees`,
+          method: 'POST',
+          body: queryArg.employeeCreate,
+        }),
+        invalidatesTags: ['employees'],
+      }),
+      listEmployees: build.query<ListEmployeesApiResponse, ListEmployeesApiArg>({
+        query: queryArg => ({
+          url: `/employees`,
+          params: {
+            siteId: queryArg.siteId,
+            search: queryArg.search,
+            filter: queryArg.filter,
+            modelId: queryArg.modelId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['employees'],
+      }),
+      matchEmployeeFace: build.mutation<MatchEmployeeFaceApiResponse, MatchEmployeeFaceApiArg>({
+        query: queryArg => ({
+          url: `/employees/face-match`,
+          method: 'POST',
+          body: queryArg.faceMatchRequest,
+        }),
+        invalidatesTags: ['employees'],
+      }),
+      getEmployee: build.query<GetEmployeeApiResponse, GetEmployeeApiArg>({
+        query: queryArg => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['employees'],
+      }),
+      updateEmployee: build.mutation<UpdateEmployeeApiResponse, UpdateEmployeeApiArg>({
+        query: queryArg => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.employeeUpdate,
+        }),
+        invalidatesTags: ['employees'],
+      }),
+      deleteEmployee: build.mutation<DeleteEmployeeApiResponse, DeleteEmployeeApiArg>({
+        query: queryArg => ({
+          url: `/employees/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['employees'],
+      }),
+      listDepartments: build.query<ListDepartmentsApiResponse, ListDepartmentsApiArg>({
+        query: queryArg => ({
+          url: `/departments`,
+          params: {
+            siteId: queryArg.siteId,
+          },
+        }),
+        providesTags: ['employees'],
+      }),
+      listHosts: build.query<ListHostsApiResponse, ListHostsApiArg>({
+        query: queryArg => ({
+          url: `/hosts`,
+          params: {
+            siteId: queryArg.siteId,
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['employees'],
       }),
       submitPunchBatch: build.mutation<SubmitPunchBatchApiResponse, SubmitPunchBatchApiArg>({
         query: queryArg => ({
@@ -419,18 +524,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['visits'],
       }),
-      listHosts: build.query<ListHostsApiResponse, ListHostsApiArg>({
-        query: queryArg => ({
-          url: `/hosts`,
-          params: {
-            siteId: queryArg.siteId,
-            search: queryArg.search,
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ['invitations'],
-      }),
       createInvitation: build.mutation<CreateInvitationApiResponse, CreateInvitationApiArg>({
         query: queryArg => ({
           url: `/invitations`,
@@ -589,12 +682,75 @@ export type ReportTerminalStatusApiArg = {
 };
 export type UpdateTerminalApiResponse = /** status 200 Successful Response */ TerminalResponse;
 export type UpdateTerminalApiArg = {
-  terminalId: string;
+  id: string;
   terminalUpdate: TerminalUpdate;
 };
 export type RevokeTerminalApiResponse = unknown;
 export type RevokeTerminalApiArg = {
-  terminalId: string;
+  id: string;
+};
+export type ListTemplatesApiResponse = /** status 200 Successful Response */ TemplatePage;
+export type ListTemplatesApiArg = {
+  id: string;
+  /** `nextCursor` of the previous page */
+  cursor?: string | null;
+};
+export type GetKioskDataApiResponse = /** status 200 Successful Response */ KioskDataPage;
+export type GetKioskDataApiArg = {
+  id: string;
+  /** `nextCursor` of the previous page */
+  cursor?: string | null;
+};
+export type ImportEmployeesApiResponse = /** status 200 Successful Response */ ImportResult;
+export type ImportEmployeesApiArg = {
+  siteId: string;
+  dryRun: boolean;
+  skipErrors?: boolean;
+  bodyImportEmployees: BodyImportEmployees;
+};
+export type CreateEmployeeApiResponse = /** status 201 Successful Response */ EmployeeResponse;
+export type CreateEmployeeApiArg = {
+  employeeCreate: EmployeeCreate;
+};
+export type ListEmployeesApiResponse = /** status 200 Successful Response */ EmployeePage;
+export type ListEmployeesApiArg = {
+  siteId: string;
+  search?: string;
+  filter?: EmployeeFilter;
+  /** Templates of another model count as `noFace` */
+  modelId?: string | null;
+  /** `nextCursor` of the previous page */
+  cursor?: string | null;
+  limit?: number;
+};
+export type MatchEmployeeFaceApiResponse = /** status 200 Successful Response */ FaceMatchResult;
+export type MatchEmployeeFaceApiArg = {
+  faceMatchRequest: FaceMatchRequest;
+};
+export type GetEmployeeApiResponse = /** status 200 Successful Response */ EmployeeResponse;
+export type GetEmployeeApiArg = {
+  id: string;
+};
+export type UpdateEmployeeApiResponse = /** status 200 Successful Response */ EmployeeResponse;
+export type UpdateEmployeeApiArg = {
+  id: string;
+  employeeUpdate: EmployeeUpdate;
+};
+export type DeleteEmployeeApiResponse = unknown;
+export type DeleteEmployeeApiArg = {
+  id: string;
+};
+export type ListDepartmentsApiResponse = /** status 200 Successful Response */ DepartmentPage;
+export type ListDepartmentsApiArg = {
+  siteId: string;
+};
+export type ListHostsApiResponse = /** status 200 Successful Response */ HostPage;
+export type ListHostsApiArg = {
+  siteId: string;
+  search?: string;
+  /** `nextCursor` of the previous page */
+  cursor?: string | null;
+  limit?: number;
 };
 export type SubmitPunchBatchApiResponse = /** status 200 Successful Response */ PunchBatchResponse;
 export type SubmitPunchBatchApiArg = {
@@ -747,14 +903,6 @@ export type EraseVisitorApiResponse = /** status 200 Successful Response */ Eras
 export type EraseVisitorApiArg = {
   id: string;
   visitorErasure: VisitorErasure;
-};
-export type ListHostsApiResponse = /** status 200 Successful Response */ HostPage;
-export type ListHostsApiArg = {
-  siteId: string;
-  search?: string;
-  /** `nextCursor` of the previous page */
-  cursor?: string | null;
-  limit?: number;
 };
 export type CreateInvitationApiResponse = /** status 201 Successful Response */ InvitationResponse;
 export type CreateInvitationApiArg = {
@@ -950,6 +1098,204 @@ export type TerminalUpdate = {
   label?: string | null;
   adminPinHash?: string | null;
 };
+export type EmployeeTemplates = {
+  employeeId: string;
+  modelId: string | null;
+  /** Empty when the terminal must delete them. */
+  templates: string[];
+};
+export type TemplatePage = {
+  /** Send it at once if `hasMore`, else at the next refresh. */
+  nextCursor: string;
+  hasMore: boolean;
+  /** On the first page of a full sync, the number of records in all of its pages. The caller discards what it has cached. */
+  fullSyncCount: number | null;
+  items: EmployeeTemplates[];
+};
+export type KioskTerminal = {
+  id: string;
+  label: string;
+  codeSuffix: string;
+  adminPinHash: string;
+};
+export type PunchKind = 'in' | 'out';
+export type RecentPunch = {
+  id: string;
+  kind: PunchKind;
+  at: string;
+};
+export type KioskEmployee = {
+  id: string;
+  number: string;
+  name: string;
+  department: string | null;
+  /** Null for someone who can host but not clock. */
+  pinHash: string | null;
+  hasOvernightShifts: boolean;
+  /** The counted punches of the last 42 hours, and the last clock-out. */
+  recentPunches: RecentPunch[];
+};
+export type KioskVisit = {
+  id: string;
+  code: string;
+  visitorName: string;
+  checkInAt: string;
+  expiresAt: string;
+  faceVector: string | null;
+  modelId: string | null;
+};
+export type InvitationStatus = 'expected' | 'used' | 'cancelled';
+export type KioskInvitation = {
+  id: string;
+  code: string;
+  status: InvitationStatus;
+  date: string;
+  scheduledAt: string;
+  visitorName: string;
+  company: string | null;
+  hostEmployeeId: string;
+  purpose: string;
+};
+export type KioskDataPage = {
+  /** Send it at once if `hasMore`, else at the next refresh. */
+  nextCursor: string;
+  hasMore: boolean;
+  /** On the first page of a full sync, the number of records in all of its pages. The caller discards what it has cached. */
+  fullSyncCount: number | null;
+  site: SiteResponse;
+  terminal: KioskTerminal;
+  employees: KioskEmployee[];
+  removedEmployeeIds: string[];
+  openVisits: KioskVisit[];
+  closedVisitIds: string[];
+  invitations: KioskInvitation[];
+  removedInvitationIds: string[];
+};
+export type ImportAction = 'create' | 'update' | 'unchanged' | 'error';
+export type ImportRowError =
+  | 'numberMissing'
+  | 'numberRepeated'
+  | 'numberInvalid'
+  | 'numberTooLong'
+  | 'nameMissing'
+  | 'nameInvalid'
+  | 'nameTooLong'
+  | 'departmentInvalid'
+  | 'departmentTooLong'
+  | 'emailInvalid'
+  | 'extraCells';
+export type ImportRow = {
+  rowNumber: number;
+  number: string | null;
+  name: string | null;
+  department: string | null;
+  email: string | null;
+  action: ImportAction;
+  error: ImportRowError | null;
+  /** Set when the row renames an employee */
+  previousName: string | null;
+};
+export type ImportResult = {
+  rows: ImportRow[];
+  /** Headings of the columns that were not read */
+  ignoredColumns: string[];
+};
+export type BodyImportEmployees = {
+  file: Blob;
+};
+export type EmployeeResponse = {
+  id: string;
+  siteId: string;
+  number: string;
+  name: string;
+  department: string | null;
+  email: string | null;
+  active: boolean;
+  hasOvernightShifts: boolean;
+  /** Null until an imported person is enrolled */
+  consentAt: string | null;
+  consentVersion: number | null;
+  /** Null when the employee has no templates */
+  modelId: string | null;
+};
+export type EmployeeCreate = {
+  number: string;
+  name: string;
+  department?: string | null;
+  email?: string | null;
+  siteId: string;
+  pinHash: string;
+  consentAt: string;
+  consentVersion?: number;
+  active?: boolean;
+  hasOvernightShifts?: boolean;
+  templates?: string[];
+  modelId?: string | null;
+};
+export type EmployeeListItem = {
+  id: string;
+  siteId: string;
+  number: string;
+  name: string;
+  department: string | null;
+  email: string | null;
+  active: boolean;
+  hasOvernightShifts: boolean;
+  /** Null until an imported person is enrolled */
+  consentAt: string | null;
+  consentVersion: number | null;
+  /** Null when the employee has no templates */
+  modelId: string | null;
+  isClockedIn: boolean;
+};
+export type EmployeeCounts = {
+  all: number;
+  clockedIn: number;
+  noFace: number;
+  inactive: number;
+};
+export type EmployeePage = {
+  items: EmployeeListItem[];
+  nextCursor: string | null;
+  counts: EmployeeCounts;
+};
+export type EmployeeFilter = 'all' | 'clockedIn' | 'noFace' | 'inactive';
+export type FaceMatchResult = {
+  employee: EmployeeResponse | null;
+};
+export type FaceMatchRequest = {
+  siteId: string;
+  templates: string[];
+  modelId: string;
+  excludedEmployeeId?: string | null;
+};
+export type EmployeeUpdate = {
+  number?: string | null;
+  name?: string | null;
+  department?: string | null;
+  email?: string | null;
+  pinHash?: string | null;
+  consentAt?: string | null;
+  consentVersion?: number;
+  active?: boolean | null;
+  hasOvernightShifts?: boolean | null;
+  /** Replaces the templates. An empty list withdraws face consent. */
+  templates?: string[] | null;
+  modelId?: string | null;
+};
+export type DepartmentPage = {
+  items: string[];
+  nextCursor: string | null;
+};
+export type Host = {
+  id: string;
+  name: string;
+  department: string | null;
+};
+export type HostPage = {
+  items: Host[];
+  nextCursor: string | null;
+};
 export type PunchRejectionCode =
   'employeeNotFound' | 'employeeDeleted' | 'employeeNotEnrolled' | 'duplicatePunch' | 'idConflict';
 export type PunchResult = {
@@ -961,7 +1307,6 @@ export type PunchBatchResponse = {
   /** One for each punch, in request order */
   results: PunchResult[];
 };
-export type PunchKind = 'in' | 'out';
 export type TerminalPunch = {
   id: string;
   employeeId: string;
@@ -1217,15 +1562,6 @@ export type VisitPage = {
   items: VisitResponse[];
   nextCursor: string | null;
 };
-export type KioskVisit = {
-  id: string;
-  code: string;
-  visitorName: string;
-  checkInAt: string;
-  expiresAt: string;
-  faceVector: string | null;
-  modelId: string | null;
-};
 export type CodeLookup = {
   /** Case, spaces and hyphens are ignored */
   code: string;
@@ -1252,16 +1588,6 @@ export type VisitorErasure = {
   /** Also erase visits with the same name and company */
   includeOtherVisits?: boolean;
 };
-export type Host = {
-  id: string;
-  name: string;
-  department: string | null;
-};
-export type HostPage = {
-  items: Host[];
-  nextCursor: string | null;
-};
-export type InvitationStatus = 'expected' | 'used' | 'cancelled';
 export type InvitationResponse = {
   id: string;
   siteId: string;
@@ -1294,17 +1620,6 @@ export type InvitationCreate = {
 export type InvitationPage = {
   items: InvitationResponse[];
   nextCursor: string | null;
-};
-export type KioskInvitation = {
-  id: string;
-  code: string;
-  status: InvitationStatus;
-  date: string;
-  scheduledAt: string;
-  visitorName: string;
-  company: string | null;
-  hostEmployeeId: string;
-  purpose: string;
 };
 export type PhotoResponse = {
   photoKey: string;
@@ -1388,6 +1703,17 @@ export const {
   useReportTerminalStatusMutation,
   useUpdateTerminalMutation,
   useRevokeTerminalMutation,
+  useListTemplatesQuery,
+  useGetKioskDataQuery,
+  useImportEmployeesMutation,
+  useCreateEmployeeMutation,
+  useListEmployeesQuery,
+  useMatchEmployeeFaceMutation,
+  useGetEmployeeQuery,
+  useUpdateEmployeeMutation,
+  useDeleteEmployeeMutation,
+  useListDepartmentsQuery,
+  useListHostsQuery,
   useSubmitPunchBatchMutation,
   useListPunchesQuery,
   useAddPunchMutation,
@@ -1410,7 +1736,6 @@ export const {
   useCheckOutVisitMutation,
   usePreviewErasureQuery,
   useEraseVisitorMutation,
-  useListHostsQuery,
   useCreateInvitationMutation,
   useListInvitationsQuery,
   useLookUpInvitationMutation,

@@ -1,0 +1,66 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import Row, Select, inspect, select, tuple_
+from sqlmodel import Session, col
+
+from app.core.field_types import Instant
+from app.core.pagination import decode_cursor, split_page
+from app.core.site_time import get_site_date
+from app.employees.models import Employee
+from app.invitations.codes import format_invitation_code
+from app.invitations.models import Invitation
+from app.invitations.schemas import InvitationListQuery, InvitationPage, InvitationResponse
+from app.sites.models import Site
+from app.users.models import AppUser
+
+SORT_KEY_ADAPTER = TypeAdapter(tuple[Instant, UUID])
+
+
+def read_invitation(session: Session, invitation_id: UUID) -> InvitationResponse:
+    session.flush()
+    statement = _select_invitations().where(col(Invitation.id) == invitation_id)
+    return _build_invitation(session.connection().execute(statement).one())
+
+
+def list_invitations(
+    session: Session, site: Site, query: InvitationListQuery, now: datetime
+) -> InvitationPage:
+    sort_columns = (col(Invitation.scheduled_at), col(Invitation.id))
+    statement = _select_invitations().where(
+        col(Invitation.site_id) == site.id,
+        col(Invitation.site_date) >= (query.start_date or get_site_date(now, site.time_zone)),
+        col(Invitation.email).is_not(None),
+    )
+    if query.status:
+        statement = statement.where(col(Invitation.status) == query.status)
+    if query.cursor:
+        sort_key = decode_cursor(query.cursor, SORT_KEY_ADAPTER)
+        statement = statement.where(tuple_(*sort_columns) > sort_key)
+    statement = statement.order_by(*sort_columns).limit(query.limit + 1)
+    rows, next_cursor = split_page(
+        session.connection().execute(statement).all(),
+        query.limit,
+        lambda row: (row.scheduled_at, row.id),
+    )
+    return InvitationPage(items=list(map(_build_invitation, rows)), next_cursor=next_cursor)
+
+
+def _select_invitations() -> Select[*tuple[Any, ...]]:
+    return (
+        select(
+            *inspect(Invitation).columns,
+            col(Employee.name).label("host_name"),
+            col(AppUser.name).label("created_by_name"),
+        )
+        .join_from(Invitation, Employee)
+        .join_from(Invitation, AppUser)
+    )
+
+
+def _build_invitation(row: Row[*tuple[Any, ...]]) -> InvitationResponse:
+    return InvitationResponse.model_validate(
+        row._asdict() | {"code": format_invitation_code(row.code), "date": row.site_date}
+    )

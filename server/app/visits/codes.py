@@ -1,0 +1,29 @@
+"""Visit codes: `HAR4827` from the server, `HAR4827-B` from an offline terminal."""
+
+import re
+import secrets
+from collections.abc import Collection
+
+CODE_NUMBER_COUNT = 10_000
+SERVER_CODE_LENGTH = 7
+
+
+def normalize_code(text: str) -> str:
+    """Return a typed code in upper case, without spaces or separators."""
+    return re.sub(r"[\W_]", "", text).upper()
+
+
+def parse_visit_code(text: str) -> str:
+    """Return a typed visit code in its stored form."""
+    characters = normalize_code(text)
+    suffix = characters[SERVER_CODE_LENGTH:]
+    return f"{characters[:SERVER_CODE_LENGTH]}-{suffix}" if suffix else characters
+
+
+def choose_visit_code(prefix: str, used_codes: Collection[str]) -> str | None:
+    """Return a random code that is not in `used_codes`, or None if every code is in use."""
+    start = secrets.randbelow(CODE_NUMBER_COUNT)
+    candidates = (
+        f"{prefix}{(start + offset) % CODE_NUMBER_COUNT:04d}" for offset in range(CODE_NUMBER_COUNT)
+    )
+    return next((code for code in candidates if code not in used_codes), None)
