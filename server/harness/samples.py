@@ -1,5 +1,8 @@
 from collections.abc import Sequence
+from datetime import datetime
 from io import BytesIO
+from typing import Any
+from uuid import UUID, uuid4
 
 import bcrypt
 import numpy as np
@@ -22,3 +25,27 @@ def create_jpeg(width: int = 64, height: int = 48) -> bytes:
     output = BytesIO()
     Image.radial_gradient("L").resize((width, height)).convert("RGB").save(output, "JPEG")
     return output.getvalue()
+
+
+def build_punch(employee_id: UUID | str, at: datetime) -> dict[str, Any]:
+    """Return an item of `POST /punches/batch`."""
+    return {
+        "id": str(uuid4()),
+        "employeeId": str(employee_id),
+        "kind": "in",
+        "method": "face",
+        "score": 0.9,
+        "at": at.isoformat(),
+    }
+
+
+def build_visit(host_id: UUID | str, at: datetime, **visitor_fields: str) -> dict[str, Any]:
+    """Return the body of `POST /visits`."""
+    return {
+        "id": str(uuid4()),
+        "visitor": {"name": "Vera Visitor", "company": "Northwind"} | visitor_fields,
+        "hostEmployeeId": str(host_id),
+        "purpose": "Meeting",
+        "checkInAt": at.isoformat(),
+        "agreementAcceptedAt": at.isoformat(),
+    }

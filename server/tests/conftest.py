@@ -1,5 +1,4 @@
 from contextlib import closing
-from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
@@ -7,9 +6,9 @@ from sqlalchemy import MetaData
 
 from app.core.database import create_database_engine
 from app.core.runtime import Runtime
-from app.core.settings import Settings
 from app.main import create_http_api
-from harness.databases import REDIS_URL, create_temporary_database, migrate_database
+from harness.databases import create_temporary_database, migrate_database
+from harness.processes import create_settings
 from tests.doubles import FakeClock, RecordedEvent
 from tests.factories import Factory
 
@@ -51,18 +50,7 @@ def clock():
 
 @pytest.fixture
 def settings(database_url, tmp_path):
-    return Settings(
-        _env_file=None,
-        database_url=database_url,
-        redis_url=REDIS_URL,
-        redis_namespace=f"lintel-test-{uuid4().hex}",
-        secret_key=uuid4().hex,
-        photo_directory=tmp_path / "photos",
-        allow_registration=False,
-        smtp_host="127.0.0.1",
-        smtp_security="none",
-        smtp_from="Lintel <lintel@example.com>",
-    )
+    return create_settings(database_url, tmp_path)
 
 
 @pytest.fixture

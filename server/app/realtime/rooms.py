@@ -56,6 +56,7 @@ def get_rooms_by_token(
         select(LoginSession.id, AppUser)
         .join(AppUser)
         .where(col(LoginSession.id).in_(session_ids_by_token.values()))
+        .where(col(AppUser.removed_at).is_(None))
     )
     users_by_session_id = dict(users.all())
     for token, login_session_id in session_ids_by_token.items():
