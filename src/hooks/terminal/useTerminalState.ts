@@ -1,6 +1,6 @@
 import { useState, useSyncExternalStore } from 'react';
 
-import type { Site } from '../../redux/api/generatedApi';
+import type { SiteResponse } from '../../redux/api/generatedApi';
 import type { TerminalState } from '../../services/terminal/terminalState';
 import { useServices } from '../useServices';
 
@@ -17,7 +17,7 @@ export function useTerminalValue<Key extends keyof TerminalState>(key: Key): Ter
 }
 
 /** The paired site with its current settings, for kiosk screens. */
-export function useKioskSite(): Site {
+export function useKioskSite(): SiteResponse {
   const currentSite = useTerminalValue('site');
   // After a revocation, a kiosk screen can render once more before it unmounts.
   const [initialSite] = useState(currentSite);

@@ -41,6 +41,11 @@ function isShiftOpen(punch: TimedPunch, input: PunchRuleInput): boolean {
   return punch.kind === 'in' && (isSameSiteDay || isOvernightShift);
 }
 
+/** Drops the seconds of each time, as the timesheet does. */
+function countMinutes(startMs: number, endMs: number): number {
+  return Math.floor(endMs / 60_000) - Math.floor(startMs / 60_000);
+}
+
 function sumWorkedMinutes(
   history: TimedPunch[],
   clockIn: TimedPunch,
@@ -48,14 +53,14 @@ function sumWorkedMinutes(
 ): number {
   const dayStartMs = moment.tz(clockIn.atMs, input.timeZone).startOf('day').valueOf();
   const dayPunches = history.filter(punch => punch.atMs >= dayStartMs);
-  let workedMs = input.nowMs - clockIn.atMs;
+  let workedMinutes = countMinutes(clockIn.atMs, input.nowMs);
   dayPunches.forEach((punch, index) => {
     const nextPunch = dayPunches.at(index + 1);
     if (punch.kind === 'in' && nextPunch?.kind === 'out') {
-      workedMs += nextPunch.atMs - punch.atMs;
+      workedMinutes += countMinutes(punch.atMs, nextPunch.atMs);
     }
   });
-  return Math.floor(workedMs / 60_000);
+  return workedMinutes;
 }
 
 /** Decides the kind of a punch made at `nowMs`, and the figures of its confirmation. */

@@ -1,4 +1,4 @@
-import type { PunchBatchItem, VisitCreate } from '../../redux/api/generatedApi';
+import type { TerminalPunch, VisitCreate } from '../../redux/api/generatedApi';
 
 /** What the list of unsent items shows, and which site an item belongs to. */
 export interface ItemSummary {
@@ -11,7 +11,7 @@ export interface ItemSummary {
 }
 
 export type ItemContent =
-  | { type: 'punch'; punch: PunchBatchItem }
+  | { type: 'punch'; punch: TerminalPunch }
   | { type: 'visit'; visit: VisitCreate & { code: string } }
   | { type: 'checkout'; visitId: string }
   /** The item's id is the photo's key. */

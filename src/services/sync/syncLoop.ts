@@ -16,7 +16,7 @@ interface SyncLoopOptions {
   runTask(): Promise<void>;
   /** The delay after a successful run. */
   intervalMs: number;
-  onError?(error: unknown): void;
+  onError(error: unknown): void;
 }
 
 /** Exponential, with jitter so that a site's terminals do not all retry at the same instant. */
@@ -43,7 +43,7 @@ export function createSyncLoop({ runTask, intervalMs, onError }: SyncLoopOptions
     } catch (error) {
       failureCount += 1;
       if (!isStopped) {
-        onError?.(error);
+        onError(error);
       }
     }
     isRunning = false;

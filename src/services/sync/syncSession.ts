@@ -26,12 +26,15 @@ export interface SyncActivity {
   isSyncing: boolean;
   /** Why the last attempt failed, or null when it succeeded. */
   syncError: ApiError | null;
+  /** The same for the download of templates, which does not affect sending. */
+  templateError: ApiError | null;
   lastSyncedAtMs: number | null;
 }
 
 export const INITIAL_ACTIVITY: SyncActivity = {
   isSyncing: false,
   syncError: null,
+  templateError: null,
   lastSyncedAtMs: null,
 };
 
@@ -134,6 +137,7 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
     await pullFeed('templates', templates.feed);
     // Built now, so that the next employee does not wait for it.
     templates.getIndex();
+    updateActivity({ templateError: null });
   }
 
   async function syncPhotos(): Promise<void> {
@@ -150,10 +154,17 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
     intervalMs: RECORD_INTERVAL_MS,
     onError: error => updateActivity({ isSyncing: false, syncError: toApiError(error) }),
   });
-  // When another loop fails, the record loop finds out whether the server is reachable.
-  const secondaryOptions = { intervalMs: TEMPLATE_INTERVAL_MS, onError: recordLoop.requestRun };
-  const templateLoop = createSyncLoop({ ...secondaryOptions, runTask: syncTemplates });
-  const photoLoop = createSyncLoop({ ...secondaryOptions, runTask: syncPhotos });
+  const templateLoop = createSyncLoop({
+    runTask: syncTemplates,
+    intervalMs: TEMPLATE_INTERVAL_MS,
+    onError: error => updateActivity({ templateError: toApiError(error) }),
+  });
+  const photoLoop = createSyncLoop({
+    runTask: syncPhotos,
+    intervalMs: TEMPLATE_INTERVAL_MS,
+    // The record loop finds out whether the server is unreachable, or only the upload failed.
+    onError: recordLoop.requestRun,
+  });
   const loops = [recordLoop, templateLoop, photoLoop];
 
   function syncNow(): void {

@@ -1,4 +1,4 @@
-import type { Visit, VisitCreate } from '../../redux/api/generatedApi';
+import type { VisitResponse, VisitCreate } from '../../redux/api/generatedApi';
 import { toKioskVisit } from '../visit/openVisits';
 import type { KioskCache } from './kioskCache';
 import type { QueueItemOf } from './queueItem';
@@ -6,7 +6,11 @@ import type { SenderContext } from './senderContext';
 import { assertAcknowledged, getRefusalCode } from './terminalClient';
 
 /** Keeps the effects of a sent visit in the cache until the next refresh includes them. */
-export function cacheSentVisit(cache: KioskCache, request: VisitCreate, visit: Visit): void {
+export function cacheSentVisit(
+  cache: KioskCache,
+  request: VisitCreate,
+  visit: VisitResponse,
+): void {
   if (visit.status === 'pending' || visit.status === 'onSite') {
     cache.openVisits.set(visit.id, toKioskVisit(request, visit));
   }
@@ -17,7 +21,7 @@ export function cacheSentVisit(cache: KioskCache, request: VisitCreate, visit: V
 }
 
 async function sendVisit(context: SenderContext, item: QueueItemOf<'visit'>): Promise<void> {
-  const visit = await context.sendRequest<Visit>({
+  const visit = await context.sendRequest<VisitResponse>({
     method: 'POST',
     url: '/visits',
     data: item.visit,
@@ -27,7 +31,7 @@ async function sendVisit(context: SenderContext, item: QueueItemOf<'visit'>): Pr
 }
 
 async function sendCheckout(context: SenderContext, item: QueueItemOf<'checkout'>): Promise<void> {
-  const visit = await context.sendRequest<Visit>({
+  const visit = await context.sendRequest<VisitResponse>({
     method: 'POST',
     url: `/visits/${item.visitId}/checkout`,
     data: { checkOutAt: item.createdAt },

@@ -1,4 +1,4 @@
-import type { Site } from '../../redux/api/generatedApi';
+import type { SiteResponse } from '../../redux/api/generatedApi';
 import { EMPTY_COUNTS } from '../sync/syncQueue';
 import { INITIAL_ACTIVITY, type SyncActivity } from '../sync/syncSession';
 import type { TerminalStores } from './terminalStores';
@@ -6,9 +6,9 @@ import type { TerminalStores } from './terminalStores';
 /** Templates are most of a first sync's bytes. */
 const TEMPLATE_PROGRESS_WEIGHT = 0.9;
 
-export interface TerminalState extends SyncActivity {
+export interface TerminalState extends Omit<SyncActivity, 'templateError'> {
   /** The site with its settings. Like `terminalId` and `label`, null while not paired. */
-  site: Site | null;
+  site: SiteResponse | null;
   terminalId: string | null;
   label: string | null;
   /** True when there is no network, and when the server does not answer properly. */
@@ -34,12 +34,13 @@ function getFirstSyncProgress({ cache, templates }: TerminalStores): number | nu
 
 export function buildTerminalState(
   stores: TerminalStores,
-  activity: SyncActivity = INITIAL_ACTIVITY,
+  { templateError, ...activity }: SyncActivity = INITIAL_ACTIVITY,
 ): TerminalState {
   const pairing = stores.getPairing();
   const counts = pairing ? stores.queue.getCounts(pairing.site.id) : EMPTY_COUNTS;
   return {
     ...activity,
+    syncError: activity.syncError ?? templateError,
     site: pairing?.site ?? null,
     terminalId: pairing?.terminal.id ?? null,
     label: pairing?.terminal.label ?? null,

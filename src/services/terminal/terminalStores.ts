@@ -1,5 +1,5 @@
 import type { Device } from '../../device/Device';
-import type { KioskTerminal, Site } from '../../redux/api/generatedApi';
+import type { KioskTerminal, SiteResponse } from '../../redux/api/generatedApi';
 import { createLockouts, type Lockouts } from '../pin/lockouts';
 import { createKioskCache, type KioskCache } from '../sync/kioskCache';
 import { createPhotoOutbox, type PhotoOutbox } from '../sync/photoOutbox';
@@ -33,7 +33,7 @@ export interface Pairing {
   serverUrl: string;
   terminalToken: string;
   terminal: KioskTerminal;
-  site: Site;
+  site: SiteResponse;
 }
 
 /** Everything that the terminal keeps across a restart. */

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Visit, VisitCreate } from '../../redux/api/generatedApi';
+import type { VisitResponse, VisitCreate } from '../../redux/api/generatedApi';
 import { encodeFaceVector, type FaceVector, MODEL_ID } from '../face/faceVector';
 import { postLiveRequest } from '../sync/liveRequest';
 import { createItemSummary, type ItemSummary } from '../sync/queueItem';
@@ -71,7 +71,7 @@ async function storeVisit(
   body: VisitCreate,
   summary: ItemSummary,
 ): Promise<CheckInResult> {
-  const result = await postLiveRequest<Visit>(context.session, '/visits', body);
+  const result = await postLiveRequest<VisitResponse>(context.session, '/visits', body);
   if (result.status === 'refused') {
     return { status: 'refused', errorCode: result.code };
   }

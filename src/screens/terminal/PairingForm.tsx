@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/buttons/Button';
+import { Banner } from '../../components/feedback/Banner';
+import { ScrollColumn } from '../../components/layout/ScrollColumn';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { useDiscardGuard } from '../../components/sheets/useDiscardGuard';
+import { Text } from '../../components/text/Text';
+import { usePairing } from '../../hooks/terminal/usePairing';
+import { useTerminalValue } from '../../hooks/terminal/useTerminalState';
+import { useUnsentItems } from '../../hooks/terminal/useUnsentItems';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useCurrentSite } from '../../hooks/useSession';
+import { toApiError } from '../../services/api/apiError';
+import { pairingFormSchema } from '../../services/terminal/terminalForms';
+import { AdminPinFields, LabelField } from './TerminalFields';
+
+function UnsentItemsNotices({ siteId }: { siteId: string }): ReactElement[] {
+  const { t } = useTranslation('terminal');
+  const items = useUnsentItems();
+  const siteNamesById = new Map(items.map(item => [item.siteId, item.siteName]));
+  return [...siteNamesById].map(([itemSiteId, siteName]) => (
+    <Banner
+      key={itemSiteId}
+      tone={itemSiteId === siteId ? 'neutral' : 'warning'}
+      message={t('pairing.unsentItems', {
+        siteName,
+        count: items.filter(item => item.siteId === itemSiteId).length,
+      })}
+      detail={t(itemSiteId === siteId ? 'pairing.unsentItemsSent' : 'pairing.unsentItemsKept')}
+    />
+  ));
+}
+
+export function PairingForm({ onPaired }: { onPaired: () => void }): ReactElement {
+  const { t } = useTranslation('terminal');
+  const getErrorText = useErrorText('terminal');
+  const site = useCurrentSite();
+  const pairedSite = useTerminalValue('site');
+  const pairTablet = usePairing();
+  const [errorText, setErrorText] = useState<string | null>(null);
+  const form = useForm({
+    resolver: zodResolver(pairingFormSchema),
+    defaultValues: { label: '', adminPin: '', repeatedPin: '' },
+  });
+  const { discardSheet } = useDiscardGuard(form.formState.isDirty);
+
+  const submitForm = form.handleSubmit(async values => {
+    setErrorText(null);
+    try {
+      await pairTablet(values);
+      onPaired();
+    } catch (error) {
+      setErrorText(getErrorText(toApiError(error)));
+    }
+  });
+
+  const footer = (
+    <>
+      {errorText !== null && <Banner message={errorText} />}
+      <Button
+        label={t('pairing.submit')}
+        isLoading={form.formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+  return (
+    <StackScreen width="form" eyebrow={site.name} title={t('pairing.title')} footer={footer}>
+      <ScrollColumn>
+        <Text color="textMuted">{t('pairing.introduction')}</Text>
+        {pairedSite && (
+          <Banner
+            tone="warning"
+            message={t('pairing.pairedElsewhere', { siteName: pairedSite.name })}
+            detail={t('pairing.pairedElsewhereDetail')}
+          />
+        )}
+        <UnsentItemsNotices siteId={site.id} />
+        <FormProvider {...form}>
+          <LabelField
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('adminPin')}
+          />
+          <AdminPinFields onSubmit={submitForm} />
+        </FormProvider>
+        <Banner
+          tone="neutral"
+          message={t('pairing.signOutNotice')}
+          detail={t('pairing.exitHint')}
+        />
+      </ScrollColumn>
+      {discardSheet}
+    </StackScreen>
+  );
+}
