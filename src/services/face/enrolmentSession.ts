@@ -14,8 +14,8 @@ import { captureSteadyFace } from './steadyCapture';
 export const ENROLMENT_POSES = ['front', 'side', 'otherSide'] as const;
 export type EnrolmentPose = (typeof ENROLMENT_POSES)[number];
 
-/** The range of a side pose, as a change of yaw from the frontal capture. */
-const MIN_SIDE_YAW = 0.05;
+/** The range of a side pose, as a change of yaw from the frontal capture: about 7 to 35 degrees. */
+const MIN_SIDE_YAW = 0.06;
 const MAX_SIDE_YAW = 0.3;
 
 export interface EnrolmentCapture {

@@ -37,6 +37,28 @@ export function findLargestFace(faces: DetectedFace[]): DetectedFace | null {
   );
 }
 
+function getFaceAxes(landmarks: FaceLandmarks): { eyeAxis: Point; verticalAxis: Point } {
+  const { leftEye, rightEye, leftMouthCorner, rightMouthCorner } = landmarks;
+  return {
+    eyeAxis: subtractPoints(rightEye, leftEye),
+    verticalAxis: subtractPoints(
+      computeCentroid([leftMouthCorner, rightMouthCorner]),
+      computeCentroid([leftEye, rightEye]),
+    ),
+  };
+}
+
+/** The cosine of the angle between the face's axes, and the logarithm of their length ratio. */
+export function measureShape(landmarks: FaceLandmarks): { shear: number; logAspect: number } {
+  const { eyeAxis, verticalAxis } = getFaceAxes(landmarks);
+  const width = Math.hypot(eyeAxis.x, eyeAxis.y);
+  const height = Math.hypot(verticalAxis.x, verticalAxis.y);
+  return {
+    shear: (eyeAxis.x * verticalAxis.x + eyeAxis.y * verticalAxis.y) / (width * height),
+    logAspect: Math.log(width / height),
+  };
+}
+
 /**
  * The sideways offset of the nose in eye distances: 0 for a frontal face, positive towards larger x.
  *
@@ -46,11 +68,7 @@ export function findLargestFace(faces: DetectedFace[]): DetectedFace | null {
  */
 export function measureYaw(landmarks: FaceLandmarks): number {
   const { leftEye, rightEye, nose, leftMouthCorner, rightMouthCorner } = landmarks;
-  const eyeAxis = subtractPoints(rightEye, leftEye);
-  const verticalAxis = subtractPoints(
-    computeCentroid([leftMouthCorner, rightMouthCorner]),
-    computeCentroid([leftEye, rightEye]),
-  );
+  const { eyeAxis, verticalAxis } = getFaceAxes(landmarks);
   const leftDiagonal = subtractPoints(rightMouthCorner, leftEye);
   const rightDiagonal = subtractPoints(leftMouthCorner, rightEye);
   const fraction =

@@ -1,76 +1,95 @@
 import type { DetectedFace } from '../../device/camera';
 import type { Guidance } from './captureQuality';
-import { measureYaw } from './faceGeometry';
+import { measureShape, measureYaw } from './faceGeometry';
 import type { FaceSample, FaceSource } from './faceSource';
 
-/** The change of yaw that counts as a head turn. */
-const CHALLENGE_YAW = 0.12;
-/** The head is frontal again below this fraction of a turn. */
-const MAX_RETURNED_TURN = 0.5;
+/** The corrected change of yaw that counts as a head turn: about 20 degrees. */
+const CHALLENGE_YAW = 0.09;
+/** The false yaw that a detector reports for each unit of distortion of a flat picture. */
+const YAW_PER_SHEAR = 0.5;
+const YAW_PER_LOG_ASPECT = 0.3;
+/** The head has returned when it is at most this much less frontal than at the start. */
+const RETURN_YAW_TOLERANCE = 0.04;
 const STEP_TIMEOUT_MS = 6000;
+/** A frame of a moving head can be blurred, so one mismatch does not fail the step. */
+const MAX_MISMATCH_COUNT = 3;
 
 export interface ChallengeOptions {
   startFace: DetectedFace;
   trackId: number;
+  verifyTurnedFace(sample: FaceSample): Promise<boolean>;
+  verifyReturnedFace(sample: FaceSample): Promise<boolean>;
   onGuidance(guidance: Guidance): void;
 }
 
-export interface ChallengeSamples {
-  turnedSample: FaceSample;
-  returnedSample: FaceSample;
-}
-
 interface ChallengeStep {
-  isComplete(turn: number): boolean;
+  isPoseReached(face: DetectedFace): boolean;
+  verifyFace(sample: FaceSample): Promise<boolean>;
   getGuidance(turn: number): Guidance;
 }
 
-const TURN_STEP: ChallengeStep = {
-  isComplete: turn => turn >= 1,
-  getGuidance: turn => ({ hint: 'turnToSide', progress: Math.min(turn, 1) / 2 }),
-};
-
-const RETURN_STEP: ChallengeStep = {
-  isComplete: turn => turn <= MAX_RETURNED_TURN,
-  getGuidance: turn => ({ hint: 'turnBack', progress: 1 - Math.min(turn, 1) / 2 }),
-};
-
-/** How far the head has turned to either side. The challenge requires 1. */
+/**
+ * How far the head has turned to either side, from 0 to the required 1.
+ *
+ * A detector fits a three-dimensional face even to a tilted print, and so moves the nose a little.
+ * Tilting also shears or squeezes the face, so the yaw that this distortion explains is deducted.
+ */
 export function measureTurn(startFace: DetectedFace, face: DetectedFace): number {
-  return Math.abs(measureYaw(face.landmarks) - measureYaw(startFace.landmarks)) / CHALLENGE_YAW;
+  const startShape = measureShape(startFace.landmarks);
+  const shape = measureShape(face.landmarks);
+  const correctedYaw =
+    Math.abs(measureYaw(face.landmarks) - measureYaw(startFace.landmarks)) -
+    Math.abs(shape.shear - startShape.shear) * YAW_PER_SHEAR -
+    Math.abs(shape.logAspect - startShape.logAspect) * YAW_PER_LOG_ASPECT;
+  return Math.min(Math.max(correctedYaw / CHALLENGE_YAW, 0), 1);
 }
 
 /** The pose must hold in a detection and in the next captured frame, which rejects one outlier. */
 async function runStep(
   source: FaceSource,
   { startFace, trackId, onGuidance }: ChallengeOptions,
-  step: ChallengeStep,
+  { isPoseReached, verifyFace, getGuidance }: ChallengeStep,
 ): Promise<FaceSample | null> {
-  let observation = await source.waitForObservation();
-  const deadlineMs = observation.timeMs + STEP_TIMEOUT_MS;
-  while (observation.trackId === trackId && observation.timeMs < deadlineMs) {
-    if (observation.face) {
-      const turn = measureTurn(startFace, observation.face);
-      onGuidance(step.getGuidance(turn));
-      const sample = step.isComplete(turn) ? await source.captureSample(observation.face) : null;
-      if (sample && step.isComplete(measureTurn(startFace, sample.face))) {
+  let deadlineMs: number | undefined;
+  let mismatchCount = 0;
+  while (mismatchCount < MAX_MISMATCH_COUNT) {
+    const { face, timeMs, trackId: currentTrackId } = await source.waitForObservation();
+    deadlineMs ??= timeMs + STEP_TIMEOUT_MS;
+    if (currentTrackId !== trackId || timeMs >= deadlineMs) {
+      return null;
+    }
+    if (!face) {
+      continue;
+    }
+    onGuidance(getGuidance(measureTurn(startFace, face)));
+    const sample = isPoseReached(face) ? await source.captureSample(face) : null;
+    if (sample && isPoseReached(sample.face)) {
+      if (await verifyFace(sample)) {
         return sample;
       }
+      mismatchCount += 1;
     }
-    observation = await source.waitForObservation();
   }
   return null;
 }
 
-/** Asks for a turn and a return. Resolves with null on a timeout or when the track is lost. */
+/** Asks for a turn and a return. Resolves with the final sample, or with null on failure. */
 export async function runHeadTurnChallenge(
   source: FaceSource,
   options: ChallengeOptions,
-): Promise<ChallengeSamples | null> {
-  const turnedSample = await runStep(source, options, TURN_STEP);
+): Promise<FaceSample | null> {
+  const turnedSample = await runStep(source, options, {
+    isPoseReached: face => measureTurn(options.startFace, face) === 1,
+    verifyFace: options.verifyTurnedFace,
+    getGuidance: turn => ({ hint: 'turnToSide', progress: turn / 2 }),
+  });
   if (!turnedSample) {
     return null;
   }
-  const returnedSample = await runStep(source, options, RETURN_STEP);
-  return returnedSample && { turnedSample, returnedSample };
+  const maxYaw = Math.abs(measureYaw(options.startFace.landmarks)) + RETURN_YAW_TOLERANCE;
+  return runStep(source, options, {
+    isPoseReached: face => Math.abs(measureYaw(face.landmarks)) <= maxYaw,
+    verifyFace: options.verifyReturnedFace,
+    getGuidance: turn => ({ hint: 'turnBack', progress: 1 - turn / 2 }),
+  });
 }

@@ -64,19 +64,17 @@ async function runTry(
     return { employeeId: match.id, score: match.score, snapshot: null };
   }
 
-  const samples = await runHeadTurnChallenge(source, {
+  const finalSample = await runHeadTurnChallenge(source, {
     startFace: lastSample.face,
     trackId,
+    // Without this check, anyone could turn their own head between two showings of a print.
+    verifyTurnedFace: async sample => isSamePerson(probe.vector, await engine.embedFace(sample)),
+    verifyReturnedFace: async sample =>
+      matchEmployee(await engine.embedFace(sample))?.id === match.id,
     onGuidance: guidance => onGuidance('challenge', guidance),
   });
-  // The turned face is checked too: otherwise anyone could turn their own head between two
-  // showings of a print.
-  const isPassed =
-    samples &&
-    isSamePerson(probe.vector, await engine.embedFace(samples.turnedSample)) &&
-    matchEmployee(await engine.embedFace(samples.returnedSample))?.id === match.id;
-  return isPassed
-    ? { employeeId: match.id, score: match.score, snapshot: samples.returnedSample.jpeg }
+  return finalSample
+    ? { employeeId: match.id, score: match.score, snapshot: finalSample.jpeg }
     : 'challengeFailed';
 }
 
