@@ -113,4 +113,5 @@ export default defineConfig(
       ],
     },
   },
+  Object.entries(FORBIDDEN_LAYERS).map(createLayerConfig),
 );

@@ -16,6 +16,8 @@ async function main(): Promise<void> {
     tag: true,
     encodePathParams: true,
     useUnknown: true,
+    // The first registration closes registration; a refetch would replace the form that is submitting.
+    endpointOverrides: [{ pattern: 'registerAdmin', invalidatesTags: [] }],
   });
 }
 

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+export const RESET_CODE_LENGTH = 6;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .pipe(z.email({ pattern: /^[^\s@]+@[^\s@]+\.[^\s@]+$/, error: 'auth:validation.email' }));
+
+export const currentPasswordSchema = z.string().min(1, 'auth:validation.passwordRequired');
+
+export const newPasswordSchema = z
+  .string()
+  .min(8, 'auth:validation.passwordLength')
+  .max(128, 'auth:validation.passwordLength');
+
+export const newAccountSchema = z.object({
+  name: z.string().trim().min(1, 'auth:validation.name').max(120, 'auth:validation.nameTooLong'),
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export const registrationSchema = newAccountSchema.extend({ setupCode: z.string() });
+
+export const credentialsSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+
+export const resetRequestSchema = z.object({ email: emailSchema });
+
+export const resetConfirmationSchema = z.object({
+  resetCode: z.string().length(RESET_CODE_LENGTH, 'auth:validation.resetCode'),
+  newPassword: newPasswordSchema,
+});
