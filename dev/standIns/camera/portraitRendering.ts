@@ -7,6 +7,7 @@ import { createSquareGrid } from '../models/faceDetector';
 const FRAME_SIZE = 480;
 const EMPTY_FRAME_LEVEL = 96;
 const DARKNESS_GAIN = 0.12;
+const PRINT = { borderWidth: 0.1, blackLevel: 70, gain: 0.6 };
 
 /** The frame's side and the face's offset from its centre, in face widths. */
 const FRAMINGS = {
@@ -55,4 +56,17 @@ export function renderPortrait({ image, face }: FaceImage, framing: Framing): Pi
 
 export function darkenImage(image: PixelImage): PixelImage {
   return { ...image, pixels: image.pixels.map(level => level * DARKNESS_GAIN) };
+}
+
+/** Imitates a paper print: faded colours inside a white border. */
+export function imitatePrint(image: PixelImage): PixelImage {
+  const { width, height, pixelFormat } = image;
+  const pixels = image.pixels.map((level, offset) => {
+    const pixel = Math.floor(offset / pixelFormat.length);
+    const x = (pixel % width) / width;
+    const y = pixel / width / height;
+    const isBorder = Math.min(x, y, 1 - x, 1 - y) < PRINT.borderWidth;
+    return isBorder ? 255 : PRINT.blackLevel + level * PRINT.gain;
+  });
+  return { ...image, pixels };
 }

@@ -8,6 +8,7 @@ import { browserFaceDetector } from '../models/browserModels';
 import { encodeJpeg, MirroredCanvas, readPixels } from './canvasImages';
 import {
   darkenImage,
+  imitatePrint,
   renderEmptyFrame,
   renderPortrait,
   renderWholeImage,
@@ -33,6 +34,8 @@ export interface PreviewCameraControls extends StandInCameraControls {
   /** Applies to portraits. The default is `centred`. */
   setFraming(framing: Framing): void;
   setDark(isDark: boolean): void;
+  /** A printed portrait fails the passive liveness check. */
+  setPrinted(isPrinted: boolean): void;
 }
 
 type Subject =
@@ -44,6 +47,7 @@ interface Scene {
   subject: Subject;
   framing: Framing;
   isDark: boolean;
+  isPrinted: boolean;
 }
 
 function readQrCode({ pixels, width, height }: PixelImage): string | null {
@@ -70,7 +74,8 @@ async function renderSubject({
 }
 
 async function renderScene(scene: Scene): Promise<StandInFrame> {
-  const { image: litImage, qrCode } = await renderSubject(scene);
+  const { image: subjectImage, qrCode } = await renderSubject(scene);
+  const litImage = scene.isPrinted ? imitatePrint(subjectImage) : subjectImage;
   const image = scene.isDark ? darkenImage(litImage) : litImage;
   const faces = scene.subject.kind === 'nobody' ? [] : await browserFaceDetector.detectFaces(image);
   return { image, faces, qrCode, jpeg: encodeJpeg(image) };
@@ -86,7 +91,12 @@ function applyHeadTurn(frame: StandInFrame, headTurn: number): StandInFrame {
 
 /** A camera for the browser, whose frames go through a real face detector. It starts with nobody. */
 export function createPreviewCamera(): StandInCamera<PreviewCameraControls> {
-  let scene: Scene = { subject: { kind: 'nobody' }, framing: 'centred', isDark: false };
+  let scene: Scene = {
+    subject: { kind: 'nobody' },
+    framing: 'centred',
+    isDark: false,
+    isPrinted: false,
+  };
   let framesByHeadTurn: Record<number, Promise<StandInFrame>> = {};
 
   function updateScene(change: Partial<Scene>): void {
@@ -131,6 +141,7 @@ export function createPreviewCamera(): StandInCamera<PreviewCameraControls> {
       showNobody: () => updateScene({ subject: { kind: 'nobody' } }),
       setFraming: framing => updateScene({ framing }),
       setDark: isDark => updateScene({ isDark }),
+      setPrinted: isPrinted => updateScene({ isPrinted }),
     },
   };
 }
