@@ -10,7 +10,6 @@ const UNTRANSPILED_PACKAGES = [
   'lucide-react-native',
   'react-error-boundary',
   'react-redux',
-  'redux-persist',
   'standard-navigation',
   'uuid',
 ];

@@ -59,6 +59,7 @@ export function DeviceControls({ controls }: { controls: PreviewControls }): Rea
         options={{ centred: 'Centred', far: 'Far', offCentre: 'Off centre', twoFaces: 'Two faces' }}
         onSelect={camera.setFraming}
       />
+      <Toggle label="Printed photo" isInitiallyOn={false} onToggle={camera.setPrinted} />
       <Toggle label="Lights" onToggle={isOn => camera.setDark(!isOn)} />
       <Toggle
         label="Camera permission"

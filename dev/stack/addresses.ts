@@ -1,5 +1,4 @@
-export const DATABASE_URL =
-  process.env.DATABASE_URL ?? 'postgresql://postgres@127.0.0.1:5432/lintel_dev';
+export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgresql://postgres@127.0.0.1:5432';
 export const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379';
 
 /** Returns the address of another database on the server of DATABASE_URL. */

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { baseApi } from '../redux/api/baseApi';
 import { useListSitesQuery } from '../redux/api/generatedApi';
 import { startLiveUpdates } from '../redux/api/liveUpdates';
 import { useServices } from './useServices';
@@ -18,6 +19,9 @@ export function useBackgroundSync(): void {
   }, [terminal]);
 
   useEffect(() => (siteId ? dispatch(startLiveUpdates()) : undefined), [dispatch, siteId]);
+
+  // Android can unmount the app and keep its process; the cache's timers must not outlive it.
+  useEffect(() => () => void dispatch(baseApi.util.resetApiState()), [dispatch]);
 
   // The session slice copies changes that another admin makes to the selected site.
   useListSitesQuery(undefined, { skip: !siteId });

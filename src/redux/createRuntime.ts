@@ -10,7 +10,7 @@ import {
   persistStore,
   type Storage as PersistStorage,
 } from 'redux-persist';
-import autoMergeLevel2 from 'redux-persist/es/stateReconciler/autoMergeLevel2';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import type { Device } from '../device/Device';
 import type { KeyValueStore } from '../device/storage';

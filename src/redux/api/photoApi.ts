@@ -1,5 +1,4 @@
-import { fromByteArray } from 'base64-js';
-
+import { encodeJpegUri } from '../../services/api/jpegUri';
 import { baseApi } from './baseApi';
 
 /** A data URI keeps the photo out of the image view's unencrypted disk cache. */
@@ -10,8 +9,7 @@ export const { useGetPhotoUriQuery } = baseApi.injectEndpoints({
         url: `/photos/${encodeURIComponent(photoKey)}`,
         responseType: 'arraybuffer',
       }),
-      transformResponse: (content: ArrayBuffer) =>
-        `data:image/jpeg;base64,${fromByteArray(new Uint8Array(content))}`,
+      transformResponse: (content: ArrayBuffer) => encodeJpegUri(new Uint8Array(content)),
     }),
   }),
 });

@@ -19,7 +19,6 @@ export interface CredentialStore {
 /** Sends requests as the signed-in admin or receptionist. */
 export interface StaffClient {
   request<Data>(config: AxiosRequestConfig): Promise<AxiosResponse<Data>>;
-  refreshTokens(): Promise<void>;
 }
 
 export function createStaffClient(transport: Transport, credentials: CredentialStore): StaffClient {
@@ -81,5 +80,5 @@ export function createStaffClient(transport: Transport, credentials: CredentialS
     }
   }
 
-  return { request: sendWithRefresh, refreshTokens };
+  return { request: sendWithRefresh };
 }
