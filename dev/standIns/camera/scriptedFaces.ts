@@ -72,9 +72,13 @@ export function createScriptedTemplates(personNumber: number): string[] {
 /** Decodes scripted frames. Only Jest uses it: the preview runs the real models. */
 export const scriptedModelLoader: ModelLoader = {
   loadModel: async name => ({
-    run: async ([red, green]) =>
-      name === 'faceEmbedding'
+    async run(input) {
+      // A crop can have a black margin, and only the frame's own pixels have any blue.
+      const blueOffset = input.findIndex((level, offset) => offset % 3 === 2 && level > 0);
+      const [red, green] = input.subarray(blueOffset - 2, blueOffset);
+      return name === 'faceEmbedding'
         ? createScriptedVector(Math.round(red))
-        : Float32Array.of(green / 255),
+        : Float32Array.of(green / 255);
+    },
   }),
 };

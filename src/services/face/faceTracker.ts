@@ -1,8 +1,8 @@
 import type { DetectedFace, FaceDetection } from '../../device/camera';
 import { findLargestFace, measureMovement } from './faceGeometry';
 
-/** A detector misses single frames of a moving face. */
-const MAX_MISSED_FRAME_COUNT = 2;
+/** A detector misses a few frames of a moving face. */
+const MAX_MISSING_FACE_MS = 300;
 /** A longer interval between two sightings means that the camera was interrupted. */
 const MAX_SIGHTING_INTERVAL_MS = 3000;
 /** In face widths between two sightings. */
@@ -31,16 +31,14 @@ export function createFaceTracker(): FaceTracker {
   let trackId = 0;
   let lastFace: DetectedFace | null = null;
   let lastSightingMs: number | null = null;
-  let missedFrameCount = 0;
 
   return {
     trackDetection(detection, timeMs) {
       const face = findLargestFace(detection.faces);
       lastSightingMs ??= timeMs;
-      missedFrameCount = face ? 0 : missedFrameCount + 1;
+      const maxIntervalMs = face ? MAX_SIGHTING_INTERVAL_MS : MAX_MISSING_FACE_MS;
       if (
-        missedFrameCount > MAX_MISSED_FRAME_COUNT ||
-        timeMs - lastSightingMs > MAX_SIGHTING_INTERVAL_MS ||
+        timeMs - lastSightingMs > maxIntervalMs ||
         (face && lastFace && !isSameTrack(lastFace, face))
       ) {
         trackId += 1;
