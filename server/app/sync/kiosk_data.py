@@ -1,5 +1,6 @@
 from collections import defaultdict
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import CompoundSelect, and_, select, true, union
@@ -47,15 +48,15 @@ def _list_recent_punches(
         .limit(1)
         .lateral()
     )
-    statement: CompoundSelect[UUID, UUID, PunchKind, datetime] = union(
+    statement: CompoundSelect[*tuple[Any, ...]] = union(
         counted_punches.where(
             col(Punch.employee_id).in_(employee_ids), col(Punch.at) >= now - RECENT_PUNCH_PERIOD
         ),
         select(last_clock_out)
         .join_from(Employee, last_clock_out, true())
         .where(col(Employee.id).in_(employee_ids)),
-    ).order_by("at")
-    for employee_id, punch_id, kind, at in session.connection().execute(statement):
+    )
+    for employee_id, punch_id, kind, at in session.connection().execute(statement.order_by("at")):
         punches_by_employee_id[employee_id].append(RecentPunch(id=punch_id, kind=kind, at=at))
     return punches_by_employee_id
 

@@ -6,7 +6,7 @@ import { FakeApiError } from '../../../dev/fakeApi/fakeRouter';
 import { addKioskRoutes, FAKE_KIOSK_EMPLOYEE } from '../../../dev/fakeApi/kioskRoutes';
 import { addTerminalRoutes, FAKE_TERMINAL } from '../../../dev/fakeApi/terminalRoutes';
 import { renderApp } from '../../../test/app/renderApp';
-import { pairTestDevice } from '../../../test/app/renderKiosk';
+import { pairTestDevice } from '../../../test/terminal/pairTestDevice';
 import { createTestDevice } from '../../../test/app/testDevice';
 import type { TerminalCreate } from '../../redux/api/generatedApi';
 import { comparePin } from '../../services/pin/pinHash';

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
+import { NEXT_FIELD_PROPS } from '../../components/inputs/fieldProps';
 import { ScrollColumn } from '../../components/layout/ScrollColumn';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { useDiscardGuard } from '../../components/sheets/useDiscardGuard';
@@ -12,9 +13,8 @@ import { Text } from '../../components/text/Text';
 import { usePairing } from '../../hooks/terminal/usePairing';
 import { useTerminalValue } from '../../hooks/terminal/useTerminalState';
 import { useUnsentItems } from '../../hooks/terminal/useUnsentItems';
-import { useErrorText } from '../../hooks/useErrorText';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useCurrentSite } from '../../hooks/useSession';
-import { toApiError } from '../../services/api/apiError';
 import { pairingFormSchema } from '../../services/terminal/terminalForms';
 import { AdminPinFields, LabelField } from './TerminalFields';
 
@@ -37,35 +37,23 @@ function UnsentItemsNotices({ siteId }: { siteId: string }): ReactElement[] {
 
 export function PairingForm({ onPaired }: { onPaired: () => void }): ReactElement {
   const { t } = useTranslation('terminal');
-  const getErrorText = useErrorText('terminal');
   const site = useCurrentSite();
   const pairedSite = useTerminalValue('site');
   const pairTablet = usePairing();
-  const [errorText, setErrorText] = useState<string | null>(null);
   const form = useForm({
     resolver: zodResolver(pairingFormSchema),
     defaultValues: { label: '', adminPin: '', repeatedPin: '' },
   });
   const { discardSheet } = useDiscardGuard(form.formState.isDirty);
-
-  const submitForm = form.handleSubmit(async values => {
-    setErrorText(null);
-    try {
-      await pairTablet(values);
-      onPaired();
-    } catch (error) {
-      setErrorText(getErrorText(toApiError(error)));
-    }
+  const { submitForm, isSubmitting, errorText } = useFormSubmit(form, 'terminal', async values => {
+    await pairTablet(values);
+    onPaired();
   });
 
   const footer = (
     <>
-      {errorText !== null && <Banner message={errorText} />}
-      <Button
-        label={t('pairing.submit')}
-        isLoading={form.formState.isSubmitting}
-        onPress={submitForm}
-      />
+      {errorText !== undefined && <Banner message={errorText} />}
+      <Button label={t('pairing.submit')} isLoading={isSubmitting} onPress={submitForm} />
     </>
   );
   return (
@@ -81,11 +69,7 @@ export function PairingForm({ onPaired }: { onPaired: () => void }): ReactElemen
         )}
         <UnsentItemsNotices siteId={site.id} />
         <FormProvider {...form}>
-          <LabelField
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('adminPin')}
-          />
+          <LabelField {...NEXT_FIELD_PROPS} onSubmitEditing={() => form.setFocus('adminPin')} />
           <AdminPinFields onSubmit={submitForm} />
         </FormProvider>
         <Banner

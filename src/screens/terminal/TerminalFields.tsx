@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import type { z } from 'zod';
 
+import { NEXT_FIELD_PROPS } from '../../components/inputs/fieldProps';
 import { FormTextField } from '../../components/inputs/FormTextField';
 import {
   ADMIN_PIN_LENGTH,
@@ -51,8 +52,7 @@ export function AdminPinFields({ onSubmit }: { onSubmit: () => void }): ReactEle
         name="adminPin"
         label={t('fields.adminPin')}
         hint={t('fields.adminPinHint')}
-        returnKeyType="next"
-        submitBehavior="submit"
+        {...NEXT_FIELD_PROPS}
         onSubmitEditing={() => setFocus('repeatedPin')}
       />
       <FormTextField

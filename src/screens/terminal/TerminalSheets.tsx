@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { type FieldValues, FormProvider, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/feedback/ToastProvider';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { FormSheet } from '../../components/sheets/FormSheet';
 import { useErrorText } from '../../hooks/useErrorText';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useServices } from '../../hooks/useServices';
 import {
   type TerminalResponse,
@@ -23,80 +24,80 @@ interface TerminalSheetProps {
   onClose: () => void;
 }
 
-interface TerminalSaver {
-  saveChanges: (terminalUpdate: TerminalUpdate) => Promise<void>;
-  errorText: string | undefined;
+interface UpdateSheetProps<Values extends FieldValues> extends TerminalSheetProps {
+  action: 'rename' | 'changePin';
+  subtitle?: string;
+  form: UseFormReturn<Values, unknown, Values>;
+  createUpdate: (values: Values) => Promise<TerminalUpdate>;
+  renderFields: (submitForm: () => void) => ReactElement;
 }
 
-function useTerminalSaver(
-  { terminal, onClose }: TerminalSheetProps,
-  successText: string,
-): TerminalSaver {
-  const getErrorText = useErrorText('terminal');
+function UpdateSheet<Values extends FieldValues>({
+  terminal,
+  action,
+  subtitle,
+  form,
+  createUpdate,
+  renderFields,
+  onClose,
+}: UpdateSheetProps<Values>): ReactElement {
+  const { t } = useTranslation(['terminal', 'common']);
   const showToast = useToast();
-  const [updateTerminal, { error }] = useUpdateTerminalMutation();
-
-  async function saveChanges(terminalUpdate: TerminalUpdate): Promise<void> {
-    const result = await updateTerminal({ id: terminal.id, terminalUpdate });
-    if (!result.error) {
-      showToast(successText);
-      onClose();
-    }
-  }
-
-  return { saveChanges, errorText: error && getErrorText(error) };
+  const [updateTerminal] = useUpdateTerminalMutation();
+  const { submitForm, isSubmitting, errorText } = useFormSubmit(form, 'terminal', async values => {
+    await updateTerminal({ id: terminal.id, terminalUpdate: await createUpdate(values) }).unwrap();
+    showToast(t(`${action}.saved`));
+    onClose();
+  });
+  return (
+    <FormSheet
+      title={t(`${action}.title`)}
+      subtitle={subtitle}
+      submitLabel={t('common:actions.save')}
+      isDirty={form.formState.isDirty}
+      isSubmitting={isSubmitting}
+      error={errorText}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <FormProvider {...form}>{renderFields(submitForm)}</FormProvider>
+    </FormSheet>
+  );
 }
 
 export function RenameTerminalSheet(props: TerminalSheetProps): ReactElement {
-  const { t } = useTranslation(['terminal', 'common']);
-  const { saveChanges, errorText } = useTerminalSaver(props, t('rename.saved'));
   const form = useForm({
     resolver: zodResolver(labelFormSchema),
     defaultValues: { label: props.terminal.label },
   });
-  const submitForm = form.handleSubmit(saveChanges);
   return (
-    <FormSheet
-      title={t('rename.title')}
-      submitLabel={t('common:actions.save')}
-      isDirty={form.formState.isDirty}
-      isSubmitting={form.formState.isSubmitting}
-      error={errorText}
-      onSubmit={submitForm}
-      onClose={props.onClose}
-    >
-      <FormProvider {...form}>
+    <UpdateSheet
+      {...props}
+      action="rename"
+      form={form}
+      createUpdate={async ({ label }) => ({ label })}
+      renderFields={submitForm => (
         <LabelField autoFocus returnKeyType="done" onSubmitEditing={submitForm} />
-      </FormProvider>
-    </FormSheet>
+      )}
+    />
   );
 }
 
 export function ChangeAdminPinSheet(props: TerminalSheetProps): ReactElement {
-  const { t } = useTranslation(['terminal', 'common']);
-  const { saveChanges, errorText } = useTerminalSaver(props, t('changePin.saved'));
+  const { t } = useTranslation('terminal');
   const form = useForm({
     resolver: zodResolver(adminPinFormSchema),
     defaultValues: { adminPin: '', repeatedPin: '' },
   });
-  const submitForm = form.handleSubmit(async ({ adminPin }) =>
-    saveChanges({ adminPinHash: await hashPin(adminPin) }),
-  );
   return (
-    <FormSheet
-      title={t('changePin.title')}
+    <UpdateSheet
+      {...props}
+      action="changePin"
       subtitle={t('changePin.message', { label: props.terminal.label })}
-      submitLabel={t('common:actions.save')}
-      isDirty={form.formState.isDirty}
-      isSubmitting={form.formState.isSubmitting}
-      error={errorText}
-      onSubmit={submitForm}
-      onClose={props.onClose}
-    >
-      <FormProvider {...form}>
-        <AdminPinFields onSubmit={submitForm} />
-      </FormProvider>
-    </FormSheet>
+      form={form}
+      createUpdate={async ({ adminPin }) => ({ adminPinHash: await hashPin(adminPin) })}
+      renderFields={submitForm => <AdminPinFields onSubmit={submitForm} />}
+    />
   );
 }
 

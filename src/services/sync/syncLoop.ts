@@ -9,6 +9,8 @@ export interface SyncLoop {
   requestRun(): void;
   /** As `requestRun`, but also ends a backoff. */
   forceRun(): void;
+  /** Call when a run makes progress, so that a lossy link is retried at the shortest delay. */
+  resetBackoff(): void;
   stop(): void;
 }
 
@@ -67,6 +69,9 @@ export function createSyncLoop({ runTask, intervalMs, onError }: SyncLoopOptions
       failureCount = 0;
       isRerunRequested = false;
       requestRun();
+    },
+    resetBackoff() {
+      failureCount = 0;
     },
     stop() {
       isStopped = true;

@@ -1,3 +1,5 @@
+import type { AxiosRequestConfig } from 'axios';
+
 import { type ApiError, toApiError } from '../api/apiError';
 import type { Transport } from '../api/transport';
 import { connectRealtime, type RealtimeEventName } from '../realtime/connectRealtime';
@@ -5,8 +7,9 @@ import type { Pairing, TerminalDevice, TerminalStores } from '../terminal/termin
 import type { DeltaFeed, DeltaPage } from './deltaFeed';
 import { removeOutdatedRecords } from './kioskCache';
 import { sendPendingPunches } from './punchSender';
+import type { SenderContext } from './senderContext';
 import { createStatusReporter } from './statusReporter';
-import { createSyncLoop } from './syncLoop';
+import { createSyncLoop, type SyncLoop } from './syncLoop';
 import {
   createTerminalClient,
   NO_CONNECTION_ERROR,
@@ -79,13 +82,21 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
   const abortController = new AbortController();
   const { signal } = abortController;
   const sendRequest = createTerminalClient({ ...pairing, transport, signal, onRevoked });
-  const senderContext = { siteId, queue, cache, sendRequest };
   const reportStatus = createStatusReporter(options, sendRequest);
   let activity = INITIAL_ACTIVITY;
 
   function updateActivity(changes: Partial<SyncActivity>): void {
     activity = { ...activity, ...changes };
     onChange();
+  }
+
+  function createSenderContext(loop: SyncLoop): SenderContext {
+    async function sendItemRequest<T>(config: AxiosRequestConfig): Promise<T> {
+      const body = await sendRequest<T>(config);
+      loop.resetBackoff();
+      return body;
+    }
+    return { siteId, queue, cache, sendRequest: sendItemRequest };
   }
 
   async function pullFeed<Page extends DeltaPage>(
@@ -117,6 +128,7 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
       // After a start the clock is unverified, and a long backlog must not delay its correction.
       await attemptStep(() => reportStatus(queue.getCounts(siteId).pendingCount > 0));
     }
+    const senderContext = createSenderContext(recordLoop);
     const punchError = await attemptStep(() => sendPendingPunches(senderContext));
     const visitError = await attemptStep(() => sendPendingVisits(senderContext));
     const pullError = await attemptStep(pullKioskData);
@@ -142,7 +154,7 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
 
   async function syncPhotos(): Promise<void> {
     const previousCounts = queue.getCounts(siteId);
-    await photos.sendPendingPhotos(senderContext);
+    await photos.sendPendingPhotos(createSenderContext(photoLoop));
     if (queue.getCounts(siteId) !== previousCounts) {
       recordLoop.requestRun();
     }

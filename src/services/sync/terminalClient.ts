@@ -37,7 +37,7 @@ export function createTerminalClient(options: TerminalClientOptions): SendReques
       return data;
     } catch (error) {
       const apiError = toApiError(error);
-      if (apiError.code === REVOKED_ERROR_CODE) {
+      if (apiError.code === REVOKED_ERROR_CODE && !options.signal.aborted) {
         options.onRevoked();
       }
       throw apiError;
