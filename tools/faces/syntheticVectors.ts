@@ -5,7 +5,7 @@ import {
 } from '../../src/services/face/faceVector';
 
 /** The share of a real embedding's variance in each block of 16 components, measured on LFW. */
-const BLOCK_VARIANCES = [0.2, 0.15, 0.13, 0.12, 0.11, 0.1, 0.08, 0.06, 0.04, 0.01];
+const BLOCK_VARIANCES = [0.15, 0.135, 0.12, 0.115, 0.105, 0.105, 0.095, 0.095, 0.07, 0.01];
 const BLOCK_LENGTH = 16;
 
 export interface VectorGenerator {
