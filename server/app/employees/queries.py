@@ -4,7 +4,19 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Row, Select, and_, func, literal, select, true, tuple_
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Row,
+    Select,
+    Uuid,
+    and_,
+    func,
+    literal,
+    select,
+    true,
+    tuple_,
+)
 from sqlmodel import Session, col
 
 from app.core.pagination import decode_cursor, split_page
@@ -42,7 +54,11 @@ def list_employees(
     has_no_face = (
         stored_model_id.is_distinct_from(model_id) if model_id else stored_model_id.is_(None)
     )
-    is_clocked_in = col(Employee.id).in_(select_clocked_in_employee_ids(site, now))
+    # Read once, because the counts, the filter and the rows would each pair the day's punches.
+    clocked_in_ids = session.connection().scalars(select_clocked_in_employee_ids(site, now)).all()
+    is_clocked_in = col(Employee.id).in_(
+        select(func.unnest(literal(clocked_in_ids, ARRAY(Uuid()))))
+    )
     conditions: dict[EmployeeFilter, ColumnElement[bool]] = {
         EmployeeFilter.ALL: true(),
         EmployeeFilter.CLOCKED_IN: is_clocked_in,

@@ -14,6 +14,7 @@ from app.core.errors import ConflictError, InvalidInputError, NotFoundError
 from app.core.search import build_search_text
 from app.employees.models import UNIQUE_NUMBER_INDEX, Employee, FaceTemplate
 from app.employees.schemas import EmployeeCreate, EmployeeUpdate
+from app.invitations.models import Invitation
 from app.mail.service import cancel_mail
 from app.photos.deletion import delete_photos
 from app.punches.models import Punch
@@ -90,9 +91,7 @@ def delete_employee(session: Session, admin: AppUser, employee_id: UUID, now: da
     employee.deleted_at = now
     delete_templates(session, employee)
     delete_snapshots(session, employee)
-    # An unsent arrival notice holds the host's name and address.
-    hosted_visit_ids = select(Visit.id).where(Visit.host_employee_id == employee.id)
-    cancel_mail(session, session.exec(hosted_visit_ids).all())
+    cancel_host_mail(session, employee)
     erase_audit_subject(session, employee.id)
     record_employee_action(session, admin, AuditAction.EMPLOYEE_DELETED, employee, now)
     publish_event(session, employee.site_id, EventName.EMPLOYEE_UPDATED, [employee.id])
@@ -154,6 +153,13 @@ def delete_snapshots(session: Session, employee: Employee) -> None:
     photo_keys = session.exec(select(Punch.photo_key).where(has_snapshot)).all()
     session.exec(update(Punch).where(has_snapshot).values(photo_key=None))
     delete_photos(session, employee.site_id, photo_keys)
+
+
+def cancel_host_mail(session: Session, employee: Employee) -> None:
+    """Delete the unsent arrival notices and invitations that name `employee` as the host."""
+    visit_ids = select(Visit.id).where(Visit.host_employee_id == employee.id)
+    invitation_ids = select(Invitation.id).where(Invitation.host_employee_id == employee.id)
+    cancel_mail(session, session.scalars(visit_ids.union_all(invitation_ids)).all())
 
 
 def record_employee_action(
