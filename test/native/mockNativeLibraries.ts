@@ -1,5 +1,6 @@
 /** Import this before any module of src/device/native. It resets every mock before each test. */
 import { AppState, Image, NativeModules, Platform, type AppStateStatus } from 'react-native';
+import NativeFormData from 'react-native/Libraries/Network/FormData';
 
 import { resetDisk } from './fileSystemMock';
 import { resetKeychain } from './keychainMock';
@@ -86,6 +87,7 @@ AppState.addEventListener = (_type, listener) => {
   return { remove: () => void appStateListeners.delete(listener) };
 };
 NativeModules.SourceCode.getConstants = () => ({ scriptURL: 'http://10.0.2.2:8081/index.bundle' });
+Object.assign(globalThis, { FormData: NativeFormData });
 
 beforeEach(() => {
   jest.clearAllMocks();

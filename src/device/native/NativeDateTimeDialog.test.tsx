@@ -2,19 +2,17 @@ import { setPlatform } from '../../../test/native/mockNativeLibraries';
 
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 
-import { createI18n } from '../../i18n/createI18n';
+import { ComponentProviders } from '../../../test/app/ComponentProviders';
 import type { DateTimeDialogProps } from '../Device';
 import { NativeDateTimeDialog } from './NativeDateTimeDialog';
 
-const i18n = createI18n('en');
 const onConfirm = jest.fn();
 const onCancel = jest.fn();
 
 function Dialog(props: Partial<DateTimeDialogProps>) {
   return (
-    <I18nextProvider i18n={i18n}>
+    <ComponentProviders>
       <NativeDateTimeDialog
         mode="date"
         value="2026-03-29"
@@ -22,7 +20,7 @@ function Dialog(props: Partial<DateTimeDialogProps>) {
         onCancel={() => onCancel()}
         {...props}
       />
-    </I18nextProvider>
+    </ComponentProviders>
   );
 }
 
