@@ -31,6 +31,8 @@ function createWorkletsPlugin(): Plugin {
 
 export default defineConfig(({ mode }) => ({
   logLevel: 'warn',
+  // Vite allows one process per cache directory, and test runs can overlap.
+  cacheDir: process.env.PREVIEW_CACHE_DIRECTORY,
   plugins: [createWorkletsPlugin()],
   assetsInclude: ['**/*.tflite', '**/*.data'],
   define: { __DEV__: mode === 'development', global: 'globalThis' },

@@ -36,6 +36,7 @@ function createEnvironment({ databaseName, dataDirectory, ports }: StackConfig):
     SMTP_PORT: String(ports.smtp),
     SMTP_SECURITY: 'none',
     SMTP_FROM: 'lintel@example.com',
+    PREVIEW_CACHE_DIRECTORY: path.join(dataDirectory, 'vite'),
     API_URL: getLoopbackUrl(ports.api),
   };
 }
@@ -51,6 +52,18 @@ export async function prepareStack(config: StackConfig): Promise<void> {
   });
 }
 
+export function createApiCommand(config: StackConfig): {
+  command: string;
+  cwd: string;
+  env: NodeJS.ProcessEnv;
+} {
+  return {
+    command: `uvicorn app.main:create_app --factory --port ${config.ports.api} --log-level warning`,
+    cwd: SERVER_DIRECTORY,
+    env: createEnvironment(config),
+  };
+}
+
 /** Returns the API, the worker, the mail sink and the preview that `viteCommand` serves. */
 export function listStackCommands(
   config: StackConfig,
@@ -58,11 +71,7 @@ export function listStackCommands(
 ): ConcurrentlyCommandInput[] {
   const { dataDirectory, ports } = config;
   return [
-    {
-      name: 'api',
-      cwd: SERVER_DIRECTORY,
-      command: `uvicorn app.main:create_app --factory --port ${ports.api} --log-level warning`,
-    },
+    { name: 'api', ...createApiCommand(config) },
     {
       name: 'worker',
       cwd: SERVER_DIRECTORY,
@@ -76,7 +85,7 @@ export function listStackCommands(
   ].map(command => ({ ...command, env: createEnvironment(config) }));
 }
 
-async function waitUntilResponding(url: string): Promise<void> {
+export async function waitUntilResponding(url: string): Promise<void> {
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (Date.now() < deadline) {
     const [result] = await Promise.allSettled([fetch(url)]);
