@@ -1,4 +1,5 @@
 import os
+import signal
 import socket
 import subprocess
 import sys
@@ -8,6 +9,7 @@ from pathlib import Path
 from typing import Self
 from uuid import uuid4
 
+import httpx2
 from pydantic import SecretStr
 
 from app.core.settings import Settings
@@ -16,12 +18,14 @@ from harness.databases import REDIS_URL, SERVER_DIRECTORY
 LOOPBACK_HOST = "127.0.0.1"
 
 
-def wait_until(condition: Callable[[], object], timeout_seconds: float = 60) -> None:
+def wait_until(
+    condition: Callable[[], object], timeout_seconds: float = 60, interval_seconds: float = 0.02
+) -> None:
     deadline = time.monotonic() + timeout_seconds
     while not condition():
         if time.monotonic() > deadline:
             raise TimeoutError(f"{condition.__qualname__} stayed false for {timeout_seconds} s")
-        time.sleep(0.02)
+        time.sleep(interval_seconds)
 
 
 def find_free_port() -> int:
@@ -63,25 +67,39 @@ class ServiceProcess:
         *,
         port: int | None = None,
         environment: Mapping[str, str] | None = None,
+        user: str | None = None,
     ) -> None:
         self.command = command
         self.log_path = log_path
         self.port = port
+        self.user = user
         self.environment = {**os.environ, **(environment or {})}
 
     @property
     def url(self) -> str:
         return f"http://{LOOPBACK_HOST}:{self.port}"
 
+    def create_client(self, timeout_seconds: float = 120) -> httpx2.Client:
+        # The keep-alive expiry is below uvicorn's 5 s, so no request races a closing connection.
+        limits = httpx2.Limits(keepalive_expiry=2)
+        return httpx2.Client(
+            base_url=self.url, timeout=timeout_seconds, limits=limits, trust_env=False
+        )
+
     def start(self) -> None:
         with self.log_path.open("ab") as log:
             self.process = subprocess.Popen(
-                self.command, cwd=SERVER_DIRECTORY, env=self.environment, stdout=log, stderr=log
+                self.command,
+                cwd=SERVER_DIRECTORY,
+                env=self.environment,
+                stdout=log,
+                stderr=log,
+                user=self.user,
             )
         wait_until(self._is_listening)
 
-    def stop(self) -> None:
-        self.process.terminate()
+    def stop(self, signal_number: int = signal.SIGTERM) -> None:
+        self.process.send_signal(signal_number)
         self.process.wait(timeout=60)
 
     def __enter__(self) -> Self:

@@ -11,6 +11,7 @@ from PIL import Image
 from app.core.face_vectors import VECTOR_DIMENSION, VECTOR_DTYPE
 
 MODEL_ID = "sample-model"
+PASSWORD = "correct horse battery"
 PIN_HASH = bcrypt.hashpw(b"123456", bcrypt.gensalt(6)).decode()
 
 

@@ -37,6 +37,12 @@ class SocketClient:
     def event_names(self) -> list[str]:
         return [event.name for event in self.events]
 
+    @property
+    def arrival_times_by_id(self) -> dict[str, float]:
+        return {
+            row_id: event.received_at for event in self.events for row_id in event.payload["ids"]
+        }
+
     def close(self) -> None:
         self._client.eio.disconnect(abort=True)
 

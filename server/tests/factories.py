@@ -17,9 +17,8 @@ from app.punches.models import Punch, PunchKind, PunchMethod
 from app.sites.models import Organisation, Site
 from app.terminals.models import Terminal
 from app.users.models import AppUser, UserRole
-from harness.samples import MODEL_ID, PIN_HASH, create_jpeg, create_vector
+from harness.samples import MODEL_ID, PASSWORD, PIN_HASH, create_jpeg, create_vector
 
-PASSWORD = "correct horse battery"
 PASSWORD_HASH = bcrypt_sha256.using(rounds=4).hash(PASSWORD)
 
 

@@ -1,6 +1,7 @@
 import psycopg
-from sqlalchemy import URL, Engine, create_engine, make_url
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy import URL, Engine, create_engine, event, make_url
+from sqlalchemy.engine import ExceptionContext
+from sqlalchemy.exc import DBAPIError, IntegrityError
 
 # The number of requests that one process runs against the database at a time.
 POOL_SIZE = 10
@@ -15,6 +16,7 @@ SESSION_PARAMETERS = {
     # Compilation takes longer than any of the application's queries.
     "jit": "off",
 }
+CONNECTION_OPTIONS = " ".join(f"-c {name}={value}" for name, value in SESSION_PARAMETERS.items())
 
 
 def parse_database_url(database_url: str) -> URL:
@@ -22,7 +24,7 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def create_database_engine(database_url: str) -> Engine:
-    return create_engine(
+    engine = create_engine(
         parse_database_url(database_url),
         pool_size=POOL_SIZE,
         max_overflow=POOL_OVERFLOW,
@@ -35,9 +37,18 @@ def create_database_engine(database_url: str) -> Engine:
             "keepalives_idle": 10,
             "keepalives_interval": 5,
             "tcp_user_timeout": 10_000,
-            "options": " ".join(f"-c {name}={value}" for name, value in SESSION_PARAMETERS.items()),
+            "options": CONNECTION_OPTIONS,
         },
     )
+    event.listen(engine, "handle_error", _remove_error_detail)
+    return engine
+
+
+def _remove_error_detail(context: ExceptionContext) -> None:
+    """PostgreSQL's DETAIL line quotes the failing row, which a traceback would then log."""
+    for error in (context.original_exception, context.sqlalchemy_exception):
+        if isinstance(error, psycopg.Error | DBAPIError):
+            error.args = tuple(str(argument).partition("\nDETAIL:")[0] for argument in error.args)
 
 
 def get_constraint_name(error: IntegrityError) -> str | None:

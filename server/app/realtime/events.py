@@ -2,9 +2,9 @@ from collections.abc import Iterable
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import JsonValue
 from sqlmodel import Session
 
+from app.core.event_publisher import EventPayload
 from app.core.runtime import run_after_commit
 from app.realtime.rooms import get_staff_room, get_terminal_room
 from app.sites.models import Site
@@ -34,7 +34,7 @@ def publish_event(
     rooms = [get_terminal_room(site_id), get_staff_room(organisation_id, UserRole.ADMIN)]
     if name not in EVENTS_HIDDEN_FROM_RECEPTIONISTS:
         rooms.append(get_staff_room(organisation_id, UserRole.RECEPTIONIST))
-    payload: JsonValue = {"siteId": str(site_id), "ids": [str(row_id) for row_id in ids]}
+    payload: EventPayload = {"siteId": str(site_id), "ids": [str(row_id) for row_id in ids]}
     run_after_commit(
         session, lambda runtime: runtime.event_publisher.emit_event(name, payload, rooms)
     )

@@ -1,4 +1,4 @@
-from tests.factories import PASSWORD
+from harness.samples import PASSWORD
 
 
 def log_in(client, email, password=PASSWORD):

@@ -5,8 +5,8 @@ from click.testing import CliRunner
 
 from app import cli
 from harness.processes import build_environment
+from harness.samples import PASSWORD
 from tests.auth.requests import get_current_user, log_in
-from tests.factories import PASSWORD
 from tests.helpers import get_refusal
 
 NEW_PASSWORD = "a different password"

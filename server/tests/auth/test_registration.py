@@ -3,8 +3,8 @@ import pytest
 from app.auth.registration import get_setup_code
 from app.main import log_setup_code
 from app.sites.models import Organisation
+from harness.samples import PASSWORD
 from tests.auth.requests import get_current_user, log_in
-from tests.factories import PASSWORD
 from tests.helpers import get_refusal, run_concurrently
 
 

@@ -1,7 +1,7 @@
 from functools import partial
 
+from harness.samples import PASSWORD
 from tests.auth.requests import log_in, refresh_tokens
-from tests.factories import PASSWORD
 from tests.helpers import get_refusal, run_concurrently
 
 

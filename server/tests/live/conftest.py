@@ -1,7 +1,4 @@
-"""Sockets connect to a real uvicorn process, while requests run in the test's own process.
-
-So every event in these tests crosses a process boundary through Redis.
-"""
+"""Fixtures for tests against a real uvicorn process, on the system clock."""
 
 from contextlib import ExitStack, closing
 
@@ -9,12 +6,15 @@ import pytest
 
 from app.core.runtime import Runtime
 from harness.processes import create_api_process, create_settings
+from harness.site_driver import SiteDriver
 from harness.socket_client import SocketClient, wait_for_subscribers
 
 
 @pytest.fixture(scope="module")
 def settings(database_url, tmp_path_factory):
-    return create_settings(database_url, tmp_path_factory.mktemp("server"))
+    settings = create_settings(database_url, tmp_path_factory.mktemp("server"))
+    settings.allow_registration = True
+    return settings
 
 
 @pytest.fixture(scope="module")
@@ -28,6 +28,12 @@ def runtime(settings, delete_all_rows):
     delete_all_rows()
     with closing(Runtime(settings)) as runtime:
         yield runtime
+
+
+@pytest.fixture
+def site_driver(api_process, runtime):
+    with api_process.create_client() as client:
+        yield SiteDriver(client, runtime)
 
 
 @pytest.fixture

@@ -1,0 +1,1 @@
+"""Breaks each dependency of a deployment under load: `python -m faults`."""
