@@ -1,0 +1,89 @@
+import Building from 'lucide-react-native/icons/building-2';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { IconText } from '../../components/display/IconText';
+import { Card } from '../../components/layout/Card';
+import { Text } from '../../components/text/Text';
+import { usePurposeText } from '../../hooks/desk/usePurposeText';
+import { useLayoutSize } from '../../themes/useLayoutSize';
+import { VisitorPhoto } from './VisitorPhoto';
+
+/** From this screen width, the detail pane has room for the facts beside a large photo. */
+const LARGE_PHOTO_MIN_WIDTH = 1_000;
+
+interface DetailLayoutProps {
+  name: string;
+  company: string | null;
+  purpose: string | null;
+  hostName: string | null;
+  photoKey?: string | null;
+  badges: ReactNode;
+  /** Further `IconText` lines. */
+  facts: ReactNode;
+  /** Stays visible below the scrolling content. */
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** A visitor or an invited person: a card in the detail pane, or the body of a phone screen. */
+export function DetailLayout({
+  name,
+  company,
+  purpose,
+  hostName,
+  photoKey,
+  badges,
+  facts,
+  footer,
+  children,
+}: DetailLayoutProps): ReactElement {
+  const { t } = useTranslation('desk');
+  const getPurposeText = usePurposeText();
+  const { isWide, width } = useLayoutSize();
+  const hasLargePhoto = isWide && width >= LARGE_PHOTO_MIN_WIDTH;
+  const host = hostName ?? t('removedHost');
+  const hostText = purpose
+    ? t('detail.purposeAndHost', { purpose: getPurposeText(purpose), host })
+    : t('detail.host', { host });
+  const factList = (
+    <View style={styles.facts}>
+      {company !== null && <IconText icon={Building} text={company} />}
+      <IconText icon={UserRound} text={hostText} />
+      {facts}
+    </View>
+  );
+  const Frame = isWide ? Card : View;
+
+  return (
+    <Frame testID="visitor-detail" style={[styles.frame, isWide && styles.card]}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View style={styles.header}>
+          <VisitorPhoto name={name} photoKey={photoKey} size={hasLargePhoto ? 196 : 120} />
+          <View style={styles.identity}>
+            <View style={styles.badges}>{badges}</View>
+            <Text role="heading" variant={hasLargePhoto ? 'title' : 'heading'}>
+              {name}
+            </Text>
+            {hasLargePhoto && factList}
+          </View>
+        </View>
+        {!hasLargePhoto && factList}
+        {children}
+      </ScrollView>
+      {footer}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, gap: 12, paddingBottom: 16 },
+  card: { padding: 24, paddingBottom: 24 },
+  content: { gap: 20 },
+  header: { flexDirection: 'row', gap: 20 },
+  identity: { flex: 1, justifyContent: 'center', gap: 8 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  facts: { gap: 8 },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorText } from '../../../components/feedback/ErrorText';
+import { DateTimeField } from '../../../components/inputs/DateTimeField';
+import { useDevice } from '../../../hooks/useServices';
+import { useSiteToday } from '../../../hooks/useSiteToday';
+import type { InvitationInput } from '../../../services/desk/deskForms';
+import { addDays } from '../../../services/time/dateRanges';
+
+const MAX_LEAD_DAYS = 365;
+
+type Schedule = InvitationInput['scheduledAt'];
+
+interface ScheduleFieldsProps {
+  value: Schedule;
+  error: string | undefined;
+  onChange: (schedule: Schedule) => void;
+}
+
+export function ScheduleFields({ value, error, onChange }: ScheduleFieldsProps): ReactElement {
+  const { t } = useTranslation('desk');
+  const { DateTimeDialog } = useDevice();
+  const today = useSiteToday();
+  return (
+    <View style={styles.fields}>
+      <View style={styles.row}>
+        <View style={styles.date}>
+          <DateTimeField
+            Dialog={DateTimeDialog}
+            mode="date"
+            label={t('invite.date')}
+            value={value.date}
+            minimumDate={today}
+            maximumDate={addDays(today, MAX_LEAD_DAYS)}
+            onChange={date => onChange({ ...value, date })}
+          />
+        </View>
+        <View style={styles.time}>
+          <DateTimeField
+            Dialog={DateTimeDialog}
+            mode="time"
+            label={t('invite.time')}
+            value={value.time}
+            onChange={time => onChange({ ...value, time })}
+          />
+        </View>
+      </View>
+      {error !== undefined && <ErrorText error={error} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: 8 },
+  row: { flexDirection: 'row', gap: 12 },
+  date: { flex: 4 },
+  time: { flex: 3 },
+});
