@@ -20,8 +20,7 @@ from app.timesheets.schemas import TimesheetPage, TimesheetSummary
 from app.timesheets.service import build_review_filter, read_timesheet_page
 from app.timesheets.summary import read_summary
 
-# Timesheets are a view of punches, so clients must refetch them under the same tag.
-router = APIRouter(tags=["punches"])
+router = APIRouter(tags=["timesheets"])
 
 
 @router.get("/timesheets")

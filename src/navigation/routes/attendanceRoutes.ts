@@ -1,3 +1,6 @@
-export const attendanceTabScreen = (): null => null;
+import { AttendanceScreen } from '../../screens/attendance/AttendanceScreen';
+import { EmployeeTimesheetScreen } from '../../screens/attendance/timesheet/EmployeeTimesheetScreen';
 
-export const attendanceRoutes = {};
+export const attendanceTabScreen = AttendanceScreen;
+
+export const attendanceRoutes = { EmployeeTimesheet: EmployeeTimesheetScreen };

@@ -1,228 +1,259 @@
-import { baseApi as api } from './baseApi';
+import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
-  'health',
-  'auth',
-  'users',
-  'sites',
-  'terminals',
-  'sync',
-  'employees',
-  'punches',
-  'visits',
-  'invitations',
-  'photos',
-  'audit',
+  "health",
+  "auth",
+  "users",
+  "sites",
+  "terminals",
+  "sync",
+  "employees",
+  "punches",
+  "timesheets",
+  "visits",
+  "invitations",
+  "photos",
+  "audit",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: build => ({
+    endpoints: (build) => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ['health'],
+        providesTags: ["health"],
       }),
       getRegistrationStatus: build.query<
         GetRegistrationStatusApiResponse,
         GetRegistrationStatusApiArg
       >({
         query: () => ({ url: `/auth/registration` }),
-        providesTags: ['auth'],
+        providesTags: ["auth"],
       }),
-      registerAdmin: build.mutation<RegisterAdminApiResponse, RegisterAdminApiArg>({
-        query: queryArg => ({
+      registerAdmin: build.mutation<
+        RegisterAdminApiResponse,
+        RegisterAdminApiArg
+      >({
+        query: (queryArg) => ({
           url: `/auth/register`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.registrationRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: [],
       }),
       logIn: build.mutation<LogInApiResponse, LogInApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/login`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.loginRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
-      refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
-        query: queryArg => ({
+      refreshTokens: build.mutation<
+        RefreshTokensApiResponse,
+        RefreshTokensApiArg
+      >({
+        query: (queryArg) => ({
           url: `/auth/refresh`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.refreshTokenRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
       logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/logout`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.refreshTokenRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
-      changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
-        query: queryArg => ({
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
           url: `/auth/change-password`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.passwordChange,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
       requestPasswordReset: build.mutation<
         RequestPasswordResetApiResponse,
         RequestPasswordResetApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/forgot-password`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.passwordResetRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
-      resetPassword: build.mutation<ResetPasswordApiResponse, ResetPasswordApiArg>({
-        query: queryArg => ({
+      resetPassword: build.mutation<
+        ResetPasswordApiResponse,
+        ResetPasswordApiArg
+      >({
+        query: (queryArg) => ({
           url: `/auth/reset-password`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.passwordResetConfirmation,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
-      getCurrentUser: build.query<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
+      getCurrentUser: build.query<
+        GetCurrentUserApiResponse,
+        GetCurrentUserApiArg
+      >({
         query: () => ({ url: `/users/me` }),
-        providesTags: ['users'],
+        providesTags: ["users"],
       }),
       listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
         query: () => ({ url: `/users` }),
-        providesTags: ['users'],
+        providesTags: ["users"],
       }),
       createUser: build.mutation<CreateUserApiResponse, CreateUserApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/users`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.userCreate,
         }),
-        invalidatesTags: ['users'],
+        invalidatesTags: ["users"],
       }),
       updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/users/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.userUpdate,
         }),
-        invalidatesTags: ['users'],
+        invalidatesTags: ["users"],
       }),
       removeUser: build.mutation<RemoveUserApiResponse, RemoveUserApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/users/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['users'],
+        invalidatesTags: ["users"],
       }),
       listSites: build.query<ListSitesApiResponse, ListSitesApiArg>({
         query: () => ({ url: `/sites` }),
-        providesTags: ['sites'],
+        providesTags: ["sites"],
       }),
       createSite: build.mutation<CreateSiteApiResponse, CreateSiteApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/sites`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.siteCreate,
         }),
-        invalidatesTags: ['sites'],
+        invalidatesTags: ["sites"],
       }),
       getSite: build.query<GetSiteApiResponse, GetSiteApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/sites/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['sites'],
+        providesTags: ["sites"],
       }),
       updateSite: build.mutation<UpdateSiteApiResponse, UpdateSiteApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/sites/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.siteUpdate,
         }),
-        invalidatesTags: ['sites'],
+        invalidatesTags: ["sites"],
       }),
-      pairTerminal: build.mutation<PairTerminalApiResponse, PairTerminalApiArg>({
-        query: queryArg => ({
-          url: `/terminals`,
-          method: 'POST',
-          body: queryArg.terminalCreate,
-        }),
-        invalidatesTags: ['terminals'],
-      }),
-      listTerminals: build.query<ListTerminalsApiResponse, ListTerminalsApiArg>({
-        query: queryArg => ({
-          url: `/terminals`,
-          params: {
-            siteId: queryArg.siteId,
-          },
-        }),
-        providesTags: ['terminals'],
-      }),
+      pairTerminal: build.mutation<PairTerminalApiResponse, PairTerminalApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/terminals`,
+            method: "POST",
+            body: queryArg.terminalCreate,
+          }),
+          invalidatesTags: ["terminals"],
+        },
+      ),
+      listTerminals: build.query<ListTerminalsApiResponse, ListTerminalsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/terminals`,
+            params: {
+              siteId: queryArg.siteId,
+            },
+          }),
+          providesTags: ["terminals"],
+        },
+      ),
       listLaggingTerminals: build.query<
         ListLaggingTerminalsApiResponse,
         ListLaggingTerminalsApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/terminals/lagging`,
           params: {
             siteId: queryArg.siteId,
           },
         }),
-        providesTags: ['terminals'],
+        providesTags: ["terminals"],
       }),
       reportTerminalStatus: build.mutation<
         ReportTerminalStatusApiResponse,
         ReportTerminalStatusApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/terminals/status`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.terminalStatusReport,
         }),
-        invalidatesTags: ['terminals'],
+        invalidatesTags: ["terminals"],
       }),
-      updateTerminal: build.mutation<UpdateTerminalApiResponse, UpdateTerminalApiArg>({
-        query: queryArg => ({
+      updateTerminal: build.mutation<
+        UpdateTerminalApiResponse,
+        UpdateTerminalApiArg
+      >({
+        query: (queryArg) => ({
           url: `/terminals/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.terminalUpdate,
         }),
-        invalidatesTags: ['terminals'],
+        invalidatesTags: ["terminals"],
       }),
-      revokeTerminal: build.mutation<RevokeTerminalApiResponse, RevokeTerminalApiArg>({
-        query: queryArg => ({
+      revokeTerminal: build.mutation<
+        RevokeTerminalApiResponse,
+        RevokeTerminalApiArg
+      >({
+        query: (queryArg) => ({
           url: `/terminals/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['terminals'],
+        invalidatesTags: ["terminals"],
       }),
-      listTemplates: build.query<ListTemplatesApiResponse, ListTemplatesApiArg>({
-        query: queryArg => ({
-          url: `/sites/${encodeURIComponent(String(queryArg.id))}/templates`,
-          params: {
-            cursor: queryArg.cursor,
-          },
-        }),
-        providesTags: ['sync'],
-      }),
+      listTemplates: build.query<ListTemplatesApiResponse, ListTemplatesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/sites/${encodeURIComponent(String(queryArg.id))}/templates`,
+            params: {
+              cursor: queryArg.cursor,
+            },
+          }),
+          providesTags: ["sync"],
+        },
+      ),
       getKioskData: build.query<GetKioskDataApiResponse, GetKioskDataApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/sites/${encodeURIComponent(String(queryArg.id))}/kiosk-data`,
           params: {
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['sync'],
+        providesTags: ["sync"],
       }),
-      importEmployees: build.mutation<ImportEmployeesApiResponse, ImportEmployeesApiArg>({
-        query: queryArg => ({
+      importEmployees: build.mutation<
+        ImportEmployeesApiResponse,
+        ImportEmployeesApiArg
+      >({
+        query: (queryArg) => ({
           url: `/employees/import`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.bodyImportEmployees,
           params: {
             siteId: queryArg.siteId,
@@ -230,70 +261,87 @@ const injectedRtkApi = api
             skipErrors: queryArg.skipErrors,
           },
         }),
-        invalidatesTags: ['employees'],
+        invalidatesTags: ["employees"],
       }),
-      createEmployee: build.mutation<CreateEmployeeApiResponse, CreateEmployeeApiArg>({
-        query: queryArg => ({
+      createEmployee: build.mutation<
+        CreateEmployeeApiResponse,
+        CreateEmployeeApiArg
+      >({
+        query: (queryArg) => ({
           url: `/employees`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.employeeCreate,
         }),
-        invalidatesTags: ['employees'],
+        invalidatesTags: ["employees"],
       }),
-      listEmployees: build.query<ListEmployeesApiResponse, ListEmployeesApiArg>({
-        query: queryArg => ({
-          url: `/employees`,
-          params: {
-            siteId: queryArg.siteId,
-            search: queryArg.search,
-            filter: queryArg.filter,
-            modelId: queryArg.modelId,
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ['employees'],
-      }),
-      matchEmployeeFace: build.mutation<MatchEmployeeFaceApiResponse, MatchEmployeeFaceApiArg>({
-        query: queryArg => ({
+      listEmployees: build.query<ListEmployeesApiResponse, ListEmployeesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/employees`,
+            params: {
+              siteId: queryArg.siteId,
+              search: queryArg.search,
+              filter: queryArg.filter,
+              modelId: queryArg.modelId,
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["employees"],
+        },
+      ),
+      matchEmployeeFace: build.mutation<
+        MatchEmployeeFaceApiResponse,
+        MatchEmployeeFaceApiArg
+      >({
+        query: (queryArg) => ({
           url: `/employees/face-match`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.faceMatchRequest,
         }),
-        invalidatesTags: ['employees'],
+        invalidatesTags: ["employees"],
       }),
       getEmployee: build.query<GetEmployeeApiResponse, GetEmployeeApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/employees/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['employees'],
+        providesTags: ["employees"],
       }),
-      updateEmployee: build.mutation<UpdateEmployeeApiResponse, UpdateEmployeeApiArg>({
-        query: queryArg => ({
+      updateEmployee: build.mutation<
+        UpdateEmployeeApiResponse,
+        UpdateEmployeeApiArg
+      >({
+        query: (queryArg) => ({
           url: `/employees/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.employeeUpdate,
         }),
-        invalidatesTags: ['employees'],
+        invalidatesTags: ["employees"],
       }),
-      deleteEmployee: build.mutation<DeleteEmployeeApiResponse, DeleteEmployeeApiArg>({
-        query: queryArg => ({
+      deleteEmployee: build.mutation<
+        DeleteEmployeeApiResponse,
+        DeleteEmployeeApiArg
+      >({
+        query: (queryArg) => ({
           url: `/employees/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['employees'],
+        invalidatesTags: ["employees"],
       }),
-      listDepartments: build.query<ListDepartmentsApiResponse, ListDepartmentsApiArg>({
-        query: queryArg => ({
+      listDepartments: build.query<
+        ListDepartmentsApiResponse,
+        ListDepartmentsApiArg
+      >({
+        query: (queryArg) => ({
           url: `/departments`,
           params: {
             siteId: queryArg.siteId,
           },
         }),
-        providesTags: ['employees'],
+        providesTags: ["employees"],
       }),
       listHosts: build.query<ListHostsApiResponse, ListHostsApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/hosts`,
           params: {
             siteId: queryArg.siteId,
@@ -302,18 +350,21 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['employees'],
+        providesTags: ["employees"],
       }),
-      submitPunchBatch: build.mutation<SubmitPunchBatchApiResponse, SubmitPunchBatchApiArg>({
-        query: queryArg => ({
+      submitPunchBatch: build.mutation<
+        SubmitPunchBatchApiResponse,
+        SubmitPunchBatchApiArg
+      >({
+        query: (queryArg) => ({
           url: `/punches/batch`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.punchBatch,
         }),
-        invalidatesTags: ['punches'],
+        invalidatesTags: ["punches"],
       }),
       listPunches: build.query<ListPunchesApiResponse, ListPunchesApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/punches`,
           params: {
             cursor: queryArg.cursor,
@@ -321,40 +372,43 @@ const injectedRtkApi = api
             date: queryArg.date,
           },
         }),
-        providesTags: ['punches'],
+        providesTags: ["punches"],
       }),
       addPunch: build.mutation<AddPunchApiResponse, AddPunchApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/punches`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.punchCreate,
         }),
-        invalidatesTags: ['punches'],
+        invalidatesTags: ["punches"],
       }),
       getPunch: build.query<GetPunchApiResponse, GetPunchApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/punches/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['punches'],
+        providesTags: ["punches"],
       }),
       editPunch: build.mutation<EditPunchApiResponse, EditPunchApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/punches/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.punchUpdate,
         }),
-        invalidatesTags: ['punches'],
+        invalidatesTags: ["punches"],
       }),
       voidPunch: build.mutation<VoidPunchApiResponse, VoidPunchApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/punches/${encodeURIComponent(String(queryArg.id))}/void`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.punchVoid,
         }),
-        invalidatesTags: ['punches'],
+        invalidatesTags: ["punches"],
       }),
-      listAttendance: build.query<ListAttendanceApiResponse, ListAttendanceApiArg>({
-        query: queryArg => ({
+      listAttendance: build.query<
+        ListAttendanceApiResponse,
+        ListAttendanceApiArg
+      >({
+        query: (queryArg) => ({
           url: `/attendance`,
           params: {
             status: queryArg.status,
@@ -365,32 +419,38 @@ const injectedRtkApi = api
             date: queryArg.date,
           },
         }),
-        providesTags: ['punches'],
+        providesTags: ["punches"],
       }),
       getAttendanceSummary: build.query<
         GetAttendanceSummaryApiResponse,
         GetAttendanceSummaryApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/attendance/summary`,
           params: {
             siteId: queryArg.siteId,
             date: queryArg.date,
           },
         }),
-        providesTags: ['punches'],
+        providesTags: ["punches"],
       }),
-      getEmployeeDay: build.query<GetEmployeeDayApiResponse, GetEmployeeDayApiArg>({
-        query: queryArg => ({
+      getEmployeeDay: build.query<
+        GetEmployeeDayApiResponse,
+        GetEmployeeDayApiArg
+      >({
+        query: (queryArg) => ({
           url: `/attendance/employees/${encodeURIComponent(String(queryArg.id))}`,
           params: {
             date: queryArg.date,
           },
         }),
-        providesTags: ['punches'],
+        providesTags: ["punches"],
       }),
-      listTimesheets: build.query<ListTimesheetsApiResponse, ListTimesheetsApiArg>({
-        query: queryArg => ({
+      listTimesheets: build.query<
+        ListTimesheetsApiResponse,
+        ListTimesheetsApiArg
+      >({
+        query: (queryArg) => ({
           url: `/timesheets`,
           params: {
             search: queryArg.search,
@@ -404,10 +464,13 @@ const injectedRtkApi = api
             employeeId: queryArg.employeeId,
           },
         }),
-        providesTags: ['punches'],
+        providesTags: ["timesheets"],
       }),
-      getTimesheetSummary: build.query<GetTimesheetSummaryApiResponse, GetTimesheetSummaryApiArg>({
-        query: queryArg => ({
+      getTimesheetSummary: build.query<
+        GetTimesheetSummaryApiResponse,
+        GetTimesheetSummaryApiArg
+      >({
+        query: (queryArg) => ({
           url: `/timesheets/summary`,
           params: {
             siteId: queryArg.siteId,
@@ -417,10 +480,13 @@ const injectedRtkApi = api
             employeeId: queryArg.employeeId,
           },
         }),
-        providesTags: ['punches'],
+        providesTags: ["timesheets"],
       }),
-      exportTimesheets: build.query<ExportTimesheetsApiResponse, ExportTimesheetsApiArg>({
-        query: queryArg => ({
+      exportTimesheets: build.query<
+        ExportTimesheetsApiResponse,
+        ExportTimesheetsApiArg
+      >({
+        query: (queryArg) => ({
           url: `/timesheets/export`,
           params: {
             format: queryArg.format,
@@ -431,18 +497,18 @@ const injectedRtkApi = api
             employeeId: queryArg.employeeId,
           },
         }),
-        providesTags: ['punches'],
+        providesTags: ["timesheets"],
       }),
       createVisit: build.mutation<CreateVisitApiResponse, CreateVisitApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/visits`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.visitCreate,
         }),
-        invalidatesTags: ['visits'],
+        invalidatesTags: ["visits"],
       }),
       listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/visits`,
           params: {
             siteId: queryArg.siteId,
@@ -455,10 +521,10 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['visits'],
+        providesTags: ["visits"],
       }),
       exportVisits: build.query<ExportVisitsApiResponse, ExportVisitsApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/visits/export`,
           params: {
             siteId: queryArg.siteId,
@@ -470,70 +536,84 @@ const injectedRtkApi = api
             format: queryArg.format,
           },
         }),
-        providesTags: ['visits'],
+        providesTags: ["visits"],
       }),
       lookUpVisit: build.mutation<LookUpVisitApiResponse, LookUpVisitApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/visits/lookup`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.codeLookup,
         }),
-        invalidatesTags: ['visits'],
+        invalidatesTags: ["visits"],
       }),
       getVisit: build.query<GetVisitApiResponse, GetVisitApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/visits/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['visits'],
+        providesTags: ["visits"],
       }),
       verifyVisit: build.mutation<VerifyVisitApiResponse, VerifyVisitApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/visits/${encodeURIComponent(String(queryArg.id))}/verify`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.visitVerification,
         }),
-        invalidatesTags: ['visits'],
+        invalidatesTags: ["visits"],
       }),
       rejectVisit: build.mutation<RejectVisitApiResponse, RejectVisitApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/visits/${encodeURIComponent(String(queryArg.id))}/reject`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.visitRejection,
         }),
-        invalidatesTags: ['visits'],
+        invalidatesTags: ["visits"],
       }),
-      checkOutVisit: build.mutation<CheckOutVisitApiResponse, CheckOutVisitApiArg>({
-        query: queryArg => ({
+      checkOutVisit: build.mutation<
+        CheckOutVisitApiResponse,
+        CheckOutVisitApiArg
+      >({
+        query: (queryArg) => ({
           url: `/visits/${encodeURIComponent(String(queryArg.id))}/checkout`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ['visits'],
+        invalidatesTags: ["visits"],
       }),
-      previewErasure: build.query<PreviewErasureApiResponse, PreviewErasureApiArg>({
-        query: queryArg => ({
+      previewErasure: build.query<
+        PreviewErasureApiResponse,
+        PreviewErasureApiArg
+      >({
+        query: (queryArg) => ({
           url: `/visits/${encodeURIComponent(String(queryArg.id))}/erasure`,
         }),
-        providesTags: ['visits'],
+        providesTags: ["visits"],
       }),
-      eraseVisitor: build.mutation<EraseVisitorApiResponse, EraseVisitorApiArg>({
-        query: queryArg => ({
-          url: `/visits/${encodeURIComponent(String(queryArg.id))}/erasure`,
-          method: 'POST',
-          body: queryArg.visitorErasure,
-        }),
-        invalidatesTags: ['visits'],
-      }),
-      createInvitation: build.mutation<CreateInvitationApiResponse, CreateInvitationApiArg>({
-        query: queryArg => ({
+      eraseVisitor: build.mutation<EraseVisitorApiResponse, EraseVisitorApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/visits/${encodeURIComponent(String(queryArg.id))}/erasure`,
+            method: "POST",
+            body: queryArg.visitorErasure,
+          }),
+          invalidatesTags: ["visits"],
+        },
+      ),
+      createInvitation: build.mutation<
+        CreateInvitationApiResponse,
+        CreateInvitationApiArg
+      >({
+        query: (queryArg) => ({
           url: `/invitations`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.invitationCreate,
         }),
-        invalidatesTags: ['invitations'],
+        invalidatesTags: ["invitations"],
       }),
-      listInvitations: build.query<ListInvitationsApiResponse, ListInvitationsApiArg>({
-        query: queryArg => ({
+      listInvitations: build.query<
+        ListInvitationsApiResponse,
+        ListInvitationsApiArg
+      >({
+        query: (queryArg) => ({
           url: `/invitations`,
           params: {
             siteId: queryArg.siteId,
@@ -543,46 +623,58 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['invitations'],
+        providesTags: ["invitations"],
       }),
-      lookUpInvitation: build.mutation<LookUpInvitationApiResponse, LookUpInvitationApiArg>({
-        query: queryArg => ({
+      lookUpInvitation: build.mutation<
+        LookUpInvitationApiResponse,
+        LookUpInvitationApiArg
+      >({
+        query: (queryArg) => ({
           url: `/invitations/lookup`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.codeLookup,
         }),
-        invalidatesTags: ['invitations'],
+        invalidatesTags: ["invitations"],
       }),
-      resendInvitation: build.mutation<ResendInvitationApiResponse, ResendInvitationApiArg>({
-        query: queryArg => ({
+      resendInvitation: build.mutation<
+        ResendInvitationApiResponse,
+        ResendInvitationApiArg
+      >({
+        query: (queryArg) => ({
           url: `/invitations/${encodeURIComponent(String(queryArg.id))}/resend`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['invitations'],
+        invalidatesTags: ["invitations"],
       }),
-      cancelInvitation: build.mutation<CancelInvitationApiResponse, CancelInvitationApiArg>({
-        query: queryArg => ({
+      cancelInvitation: build.mutation<
+        CancelInvitationApiResponse,
+        CancelInvitationApiArg
+      >({
+        query: (queryArg) => ({
           url: `/invitations/${encodeURIComponent(String(queryArg.id))}/cancel`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['invitations'],
+        invalidatesTags: ["invitations"],
       }),
       uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/photos`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.bodyUploadPhoto,
         }),
-        invalidatesTags: ['photos'],
+        invalidatesTags: ["photos"],
       }),
       getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/photos/${encodeURIComponent(String(queryArg.photoKey))}`,
         }),
-        providesTags: ['photos'],
+        providesTags: ["photos"],
       }),
-      listAuditEntries: build.query<ListAuditEntriesApiResponse, ListAuditEntriesApiArg>({
-        query: queryArg => ({
+      listAuditEntries: build.query<
+        ListAuditEntriesApiResponse,
+        ListAuditEntriesApiArg
+      >({
+        query: (queryArg) => ({
           url: `/audit-entries`,
           params: {
             siteId: queryArg.siteId,
@@ -591,26 +683,30 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['audit'],
+        providesTags: ["audit"],
       }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
-export type GetHealthApiResponse = /** status 200 Successful Response */ HealthResponse;
+export type GetHealthApiResponse =
+  /** status 200 Successful Response */ HealthResponse;
 export type GetHealthApiArg = void;
 export type GetRegistrationStatusApiResponse =
   /** status 200 Successful Response */ RegistrationStatus;
 export type GetRegistrationStatusApiArg = void;
-export type RegisterAdminApiResponse = /** status 201 Successful Response */ AuthResponse;
+export type RegisterAdminApiResponse =
+  /** status 201 Successful Response */ AuthResponse;
 export type RegisterAdminApiArg = {
   registrationRequest: RegistrationRequest;
 };
-export type LogInApiResponse = /** status 200 Successful Response */ AuthResponse;
+export type LogInApiResponse =
+  /** status 200 Successful Response */ AuthResponse;
 export type LogInApiArg = {
   loginRequest: LoginRequest;
 };
-export type RefreshTokensApiResponse = /** status 200 Successful Response */ AuthResponse;
+export type RefreshTokensApiResponse =
+  /** status 200 Successful Response */ AuthResponse;
 export type RefreshTokensApiArg = {
   refreshTokenRequest: RefreshTokenRequest;
 };
@@ -626,19 +722,24 @@ export type RequestPasswordResetApiResponse = unknown;
 export type RequestPasswordResetApiArg = {
   passwordResetRequest: PasswordResetRequest;
 };
-export type ResetPasswordApiResponse = /** status 200 Successful Response */ AuthResponse;
+export type ResetPasswordApiResponse =
+  /** status 200 Successful Response */ AuthResponse;
 export type ResetPasswordApiArg = {
   passwordResetConfirmation: PasswordResetConfirmation;
 };
-export type GetCurrentUserApiResponse = /** status 200 Successful Response */ UserResponse;
+export type GetCurrentUserApiResponse =
+  /** status 200 Successful Response */ UserResponse;
 export type GetCurrentUserApiArg = void;
-export type ListUsersApiResponse = /** status 200 Successful Response */ UserPage;
+export type ListUsersApiResponse =
+  /** status 200 Successful Response */ UserPage;
 export type ListUsersApiArg = void;
-export type CreateUserApiResponse = /** status 201 Successful Response */ UserResponse;
+export type CreateUserApiResponse =
+  /** status 201 Successful Response */ UserResponse;
 export type CreateUserApiArg = {
   userCreate: UserCreate;
 };
-export type UpdateUserApiResponse = /** status 200 Successful Response */ UserResponse;
+export type UpdateUserApiResponse =
+  /** status 200 Successful Response */ UserResponse;
 export type UpdateUserApiArg = {
   id: string;
   userUpdate: UserUpdate;
@@ -647,26 +748,32 @@ export type RemoveUserApiResponse = unknown;
 export type RemoveUserApiArg = {
   id: string;
 };
-export type ListSitesApiResponse = /** status 200 Successful Response */ SitePage;
+export type ListSitesApiResponse =
+  /** status 200 Successful Response */ SitePage;
 export type ListSitesApiArg = void;
-export type CreateSiteApiResponse = /** status 201 Successful Response */ SiteResponse;
+export type CreateSiteApiResponse =
+  /** status 201 Successful Response */ SiteResponse;
 export type CreateSiteApiArg = {
   siteCreate: SiteCreate;
 };
-export type GetSiteApiResponse = /** status 200 Successful Response */ SiteResponse;
+export type GetSiteApiResponse =
+  /** status 200 Successful Response */ SiteResponse;
 export type GetSiteApiArg = {
   id: string;
 };
-export type UpdateSiteApiResponse = /** status 200 Successful Response */ SiteResponse;
+export type UpdateSiteApiResponse =
+  /** status 200 Successful Response */ SiteResponse;
 export type UpdateSiteApiArg = {
   id: string;
   siteUpdate: SiteUpdate;
 };
-export type PairTerminalApiResponse = /** status 201 Successful Response */ PairingResponse;
+export type PairTerminalApiResponse =
+  /** status 201 Successful Response */ PairingResponse;
 export type PairTerminalApiArg = {
   terminalCreate: TerminalCreate;
 };
-export type ListTerminalsApiResponse = /** status 200 Successful Response */ TerminalPage;
+export type ListTerminalsApiResponse =
+  /** status 200 Successful Response */ TerminalPage;
 export type ListTerminalsApiArg = {
   siteId: string;
 };
@@ -680,7 +787,8 @@ export type ReportTerminalStatusApiResponse =
 export type ReportTerminalStatusApiArg = {
   terminalStatusReport: TerminalStatusReport;
 };
-export type UpdateTerminalApiResponse = /** status 200 Successful Response */ TerminalResponse;
+export type UpdateTerminalApiResponse =
+  /** status 200 Successful Response */ TerminalResponse;
 export type UpdateTerminalApiArg = {
   id: string;
   terminalUpdate: TerminalUpdate;
@@ -689,30 +797,35 @@ export type RevokeTerminalApiResponse = unknown;
 export type RevokeTerminalApiArg = {
   id: string;
 };
-export type ListTemplatesApiResponse = /** status 200 Successful Response */ TemplatePage;
+export type ListTemplatesApiResponse =
+  /** status 200 Successful Response */ TemplatePage;
 export type ListTemplatesApiArg = {
   id: string;
   /** `nextCursor` of the previous page */
   cursor?: string | null;
 };
-export type GetKioskDataApiResponse = /** status 200 Successful Response */ KioskDataPage;
+export type GetKioskDataApiResponse =
+  /** status 200 Successful Response */ KioskDataPage;
 export type GetKioskDataApiArg = {
   id: string;
   /** `nextCursor` of the previous page */
   cursor?: string | null;
 };
-export type ImportEmployeesApiResponse = /** status 200 Successful Response */ ImportResult;
+export type ImportEmployeesApiResponse =
+  /** status 200 Successful Response */ ImportResult;
 export type ImportEmployeesApiArg = {
   siteId: string;
   dryRun: boolean;
   skipErrors?: boolean;
   bodyImportEmployees: BodyImportEmployees;
 };
-export type CreateEmployeeApiResponse = /** status 201 Successful Response */ EmployeeResponse;
+export type CreateEmployeeApiResponse =
+  /** status 201 Successful Response */ EmployeeResponse;
 export type CreateEmployeeApiArg = {
   employeeCreate: EmployeeCreate;
 };
-export type ListEmployeesApiResponse = /** status 200 Successful Response */ EmployeePage;
+export type ListEmployeesApiResponse =
+  /** status 200 Successful Response */ EmployeePage;
 export type ListEmployeesApiArg = {
   siteId: string;
   search?: string;
@@ -723,15 +836,18 @@ export type ListEmployeesApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type MatchEmployeeFaceApiResponse = /** status 200 Successful Response */ FaceMatchResult;
+export type MatchEmployeeFaceApiResponse =
+  /** status 200 Successful Response */ FaceMatchResult;
 export type MatchEmployeeFaceApiArg = {
   faceMatchRequest: FaceMatchRequest;
 };
-export type GetEmployeeApiResponse = /** status 200 Successful Response */ EmployeeResponse;
+export type GetEmployeeApiResponse =
+  /** status 200 Successful Response */ EmployeeResponse;
 export type GetEmployeeApiArg = {
   id: string;
 };
-export type UpdateEmployeeApiResponse = /** status 200 Successful Response */ EmployeeResponse;
+export type UpdateEmployeeApiResponse =
+  /** status 200 Successful Response */ EmployeeResponse;
 export type UpdateEmployeeApiArg = {
   id: string;
   employeeUpdate: EmployeeUpdate;
@@ -740,11 +856,13 @@ export type DeleteEmployeeApiResponse = unknown;
 export type DeleteEmployeeApiArg = {
   id: string;
 };
-export type ListDepartmentsApiResponse = /** status 200 Successful Response */ DepartmentPage;
+export type ListDepartmentsApiResponse =
+  /** status 200 Successful Response */ DepartmentPage;
 export type ListDepartmentsApiArg = {
   siteId: string;
 };
-export type ListHostsApiResponse = /** status 200 Successful Response */ HostPage;
+export type ListHostsApiResponse =
+  /** status 200 Successful Response */ HostPage;
 export type ListHostsApiArg = {
   siteId: string;
   search?: string;
@@ -752,36 +870,43 @@ export type ListHostsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type SubmitPunchBatchApiResponse = /** status 200 Successful Response */ PunchBatchResponse;
+export type SubmitPunchBatchApiResponse =
+  /** status 200 Successful Response */ PunchBatchResponse;
 export type SubmitPunchBatchApiArg = {
   punchBatch: PunchBatch;
 };
-export type ListPunchesApiResponse = /** status 200 Successful Response */ PunchPage;
+export type ListPunchesApiResponse =
+  /** status 200 Successful Response */ PunchPage;
 export type ListPunchesApiArg = {
   /** `nextCursor` of the previous page */
   cursor?: string | null;
   siteId: string;
   date: string;
 };
-export type AddPunchApiResponse = /** status 201 Successful Response */ PunchDetail;
+export type AddPunchApiResponse =
+  /** status 201 Successful Response */ PunchDetail;
 export type AddPunchApiArg = {
   punchCreate: PunchCreate;
 };
-export type GetPunchApiResponse = /** status 200 Successful Response */ PunchDetail;
+export type GetPunchApiResponse =
+  /** status 200 Successful Response */ PunchDetail;
 export type GetPunchApiArg = {
   id: string;
 };
-export type EditPunchApiResponse = /** status 200 Successful Response */ PunchDetail;
+export type EditPunchApiResponse =
+  /** status 200 Successful Response */ PunchDetail;
 export type EditPunchApiArg = {
   id: string;
   punchUpdate: PunchUpdate;
 };
-export type VoidPunchApiResponse = /** status 200 Successful Response */ PunchDetail;
+export type VoidPunchApiResponse =
+  /** status 200 Successful Response */ PunchDetail;
 export type VoidPunchApiArg = {
   id: string;
   punchVoid: PunchVoid;
 };
-export type ListAttendanceApiResponse = /** status 200 Successful Response */ EmployeeDayPage;
+export type ListAttendanceApiResponse =
+  /** status 200 Successful Response */ EmployeeDayPage;
 export type ListAttendanceApiArg = {
   status?: AttendanceStatus | null;
   search?: string;
@@ -797,12 +922,14 @@ export type GetAttendanceSummaryApiArg = {
   siteId: string;
   date: string;
 };
-export type GetEmployeeDayApiResponse = /** status 200 Successful Response */ EmployeeDayDetail;
+export type GetEmployeeDayApiResponse =
+  /** status 200 Successful Response */ EmployeeDayDetail;
 export type GetEmployeeDayApiArg = {
   id: string;
   date: string;
 };
-export type ListTimesheetsApiResponse = /** status 200 Successful Response */ TimesheetPage;
+export type ListTimesheetsApiResponse =
+  /** status 200 Successful Response */ TimesheetPage;
 export type ListTimesheetsApiArg = {
   search?: string;
   needsReview?: boolean;
@@ -817,7 +944,8 @@ export type ListTimesheetsApiArg = {
   department?: string | null;
   employeeId?: string | null;
 };
-export type GetTimesheetSummaryApiResponse = /** status 200 Successful Response */ TimesheetSummary;
+export type GetTimesheetSummaryApiResponse =
+  /** status 200 Successful Response */ TimesheetSummary;
 export type GetTimesheetSummaryApiArg = {
   siteId: string;
   startDate: string;
@@ -827,7 +955,8 @@ export type GetTimesheetSummaryApiArg = {
   department?: string | null;
   employeeId?: string | null;
 };
-export type ExportTimesheetsApiResponse = /** status 200 The exported file */ Blob;
+export type ExportTimesheetsApiResponse =
+  /** status 200 The exported file */ Blob;
 export type ExportTimesheetsApiArg = {
   format: ExportFormat;
   siteId: string;
@@ -838,11 +967,13 @@ export type ExportTimesheetsApiArg = {
   department?: string | null;
   employeeId?: string | null;
 };
-export type CreateVisitApiResponse = /** status 201 Successful Response */ VisitResponse;
+export type CreateVisitApiResponse =
+  /** status 201 Successful Response */ VisitResponse;
 export type CreateVisitApiArg = {
   visitCreate: VisitCreate;
 };
-export type ListVisitsApiResponse = /** status 200 Successful Response */ VisitPage;
+export type ListVisitsApiResponse =
+  /** status 200 Successful Response */ VisitPage;
 export type ListVisitsApiArg = {
   siteId: string;
   status?: VisitStatus | null;
@@ -872,43 +1003,52 @@ export type ExportVisitsApiArg = {
   search?: string;
   format: ExportFormat;
 };
-export type LookUpVisitApiResponse = /** status 200 Successful Response */ KioskVisit;
+export type LookUpVisitApiResponse =
+  /** status 200 Successful Response */ KioskVisit;
 export type LookUpVisitApiArg = {
   codeLookup: CodeLookup;
 };
-export type GetVisitApiResponse = /** status 200 Successful Response */ VisitResponse;
+export type GetVisitApiResponse =
+  /** status 200 Successful Response */ VisitResponse;
 export type GetVisitApiArg = {
   id: string;
 };
-export type VerifyVisitApiResponse = /** status 200 Successful Response */ VisitResponse;
+export type VerifyVisitApiResponse =
+  /** status 200 Successful Response */ VisitResponse;
 export type VerifyVisitApiArg = {
   id: string;
   visitVerification: VisitVerification;
 };
-export type RejectVisitApiResponse = /** status 200 Successful Response */ VisitResponse;
+export type RejectVisitApiResponse =
+  /** status 200 Successful Response */ VisitResponse;
 export type RejectVisitApiArg = {
   id: string;
   visitRejection: VisitRejection;
 };
-export type CheckOutVisitApiResponse = /** status 200 Successful Response */ VisitResponse;
+export type CheckOutVisitApiResponse =
+  /** status 200 Successful Response */ VisitResponse;
 export type CheckOutVisitApiArg = {
   id: string;
   body: VisitCheckout | null;
 };
-export type PreviewErasureApiResponse = /** status 200 Successful Response */ ErasurePreview;
+export type PreviewErasureApiResponse =
+  /** status 200 Successful Response */ ErasurePreview;
 export type PreviewErasureApiArg = {
   id: string;
 };
-export type EraseVisitorApiResponse = /** status 200 Successful Response */ ErasureResult;
+export type EraseVisitorApiResponse =
+  /** status 200 Successful Response */ ErasureResult;
 export type EraseVisitorApiArg = {
   id: string;
   visitorErasure: VisitorErasure;
 };
-export type CreateInvitationApiResponse = /** status 201 Successful Response */ InvitationResponse;
+export type CreateInvitationApiResponse =
+  /** status 201 Successful Response */ InvitationResponse;
 export type CreateInvitationApiArg = {
   invitationCreate: InvitationCreate;
 };
-export type ListInvitationsApiResponse = /** status 200 Successful Response */ InvitationPage;
+export type ListInvitationsApiResponse =
+  /** status 200 Successful Response */ InvitationPage;
 export type ListInvitationsApiArg = {
   siteId: string;
   status?: InvitationStatus | null;
@@ -918,19 +1058,23 @@ export type ListInvitationsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type LookUpInvitationApiResponse = /** status 200 Successful Response */ KioskInvitation;
+export type LookUpInvitationApiResponse =
+  /** status 200 Successful Response */ KioskInvitation;
 export type LookUpInvitationApiArg = {
   codeLookup: CodeLookup;
 };
-export type ResendInvitationApiResponse = /** status 200 Successful Response */ InvitationResponse;
+export type ResendInvitationApiResponse =
+  /** status 200 Successful Response */ InvitationResponse;
 export type ResendInvitationApiArg = {
   id: string;
 };
-export type CancelInvitationApiResponse = /** status 200 Successful Response */ InvitationResponse;
+export type CancelInvitationApiResponse =
+  /** status 200 Successful Response */ InvitationResponse;
 export type CancelInvitationApiArg = {
   id: string;
 };
-export type UploadPhotoApiResponse = /** status 201 Successful Response */ PhotoResponse;
+export type UploadPhotoApiResponse =
+  /** status 201 Successful Response */ PhotoResponse;
 export type UploadPhotoApiArg = {
   bodyUploadPhoto: BodyUploadPhoto;
 };
@@ -938,7 +1082,8 @@ export type GetPhotoApiResponse = /** status 200 Successful Response */ Blob;
 export type GetPhotoApiArg = {
   photoKey: string;
 };
-export type ListAuditEntriesApiResponse = /** status 200 Successful Response */ AuditEntryPage;
+export type ListAuditEntriesApiResponse =
+  /** status 200 Successful Response */ AuditEntryPage;
 export type ListAuditEntriesApiArg = {
   siteId?: string | null;
   category?: AuditCategory | null;
@@ -947,7 +1092,7 @@ export type ListAuditEntriesApiArg = {
   limit?: number;
 };
 export type HealthResponse = {
-  status: 'ok';
+  status: "ok";
 };
 export type ErrorResponse = {
   code: string;
@@ -958,7 +1103,7 @@ export type RegistrationStatus = {
   isOpen: boolean;
   requiresSetupCode: boolean;
 };
-export type UserRole = 'admin' | 'receptionist';
+export type UserRole = "admin" | "receptionist";
 export type UserResponse = {
   id: string;
   organisationId: string;
@@ -1118,7 +1263,7 @@ export type KioskTerminal = {
   codeSuffix: string;
   adminPinHash: string;
 };
-export type PunchKind = 'in' | 'out';
+export type PunchKind = "in" | "out";
 export type RecentPunch = {
   id: string;
   kind: PunchKind;
@@ -1144,7 +1289,7 @@ export type KioskVisit = {
   faceVector: string | null;
   modelId: string | null;
 };
-export type InvitationStatus = 'expected' | 'used' | 'cancelled';
+export type InvitationStatus = "expected" | "used" | "cancelled";
 export type KioskInvitation = {
   id: string;
   code: string;
@@ -1171,19 +1316,19 @@ export type KioskDataPage = {
   invitations: KioskInvitation[];
   removedInvitationIds: string[];
 };
-export type ImportAction = 'create' | 'update' | 'unchanged' | 'error';
+export type ImportAction = "create" | "update" | "unchanged" | "error";
 export type ImportRowError =
-  | 'numberMissing'
-  | 'numberRepeated'
-  | 'numberInvalid'
-  | 'numberTooLong'
-  | 'nameMissing'
-  | 'nameInvalid'
-  | 'nameTooLong'
-  | 'departmentInvalid'
-  | 'departmentTooLong'
-  | 'emailInvalid'
-  | 'extraCells';
+  | "numberMissing"
+  | "numberRepeated"
+  | "numberInvalid"
+  | "numberTooLong"
+  | "nameMissing"
+  | "nameInvalid"
+  | "nameTooLong"
+  | "departmentInvalid"
+  | "departmentTooLong"
+  | "emailInvalid"
+  | "extraCells";
 export type ImportRow = {
   rowNumber: number;
   number: string | null;
@@ -1259,7 +1404,7 @@ export type EmployeePage = {
   nextCursor: string | null;
   counts: EmployeeCounts;
 };
-export type EmployeeFilter = 'all' | 'clockedIn' | 'noFace' | 'inactive';
+export type EmployeeFilter = "all" | "clockedIn" | "noFace" | "inactive";
 export type FaceMatchResult = {
   employee: EmployeeResponse | null;
 };
@@ -1297,10 +1442,14 @@ export type HostPage = {
   nextCursor: string | null;
 };
 export type PunchRejectionCode =
-  'employeeNotFound' | 'employeeDeleted' | 'employeeNotEnrolled' | 'duplicatePunch' | 'idConflict';
+  | "employeeNotFound"
+  | "employeeDeleted"
+  | "employeeNotEnrolled"
+  | "duplicatePunch"
+  | "idConflict";
 export type PunchResult = {
   id: string;
-  status: 'created' | 'existing' | 'rejected';
+  status: "created" | "existing" | "rejected";
   code: PunchRejectionCode | null;
 };
 export type PunchBatchResponse = {
@@ -1311,7 +1460,7 @@ export type TerminalPunch = {
   id: string;
   employeeId: string;
   kind: PunchKind;
-  method: 'face' | 'pin';
+  method: "face" | "pin";
   at: string;
   score?: number | null;
   /** The upload may follow later */
@@ -1322,8 +1471,8 @@ export type TerminalPunch = {
 export type PunchBatch = {
   punches: TerminalPunch[];
 };
-export type PunchMethod = 'face' | 'pin' | 'admin';
-export type PunchFlag = 'missingClockOut' | 'missingClockIn' | 'clockSkew';
+export type PunchMethod = "face" | "pin" | "admin";
+export type PunchFlag = "missingClockOut" | "missingClockIn" | "clockSkew";
 export type PunchResponse = {
   employeeId: string;
   employeeNumber: string;
@@ -1346,7 +1495,7 @@ export type PunchPage = {
   items: PunchResponse[];
   nextCursor: string | null;
 };
-export type CorrectionAction = 'added' | 'edited' | 'voided';
+export type CorrectionAction = "added" | "edited" | "voided";
 export type PunchCorrectionResponse = {
   id: string;
   action: CorrectionAction;
@@ -1425,7 +1574,7 @@ export type EmployeeDayPage = {
   items: EmployeeDay[];
   nextCursor: string | null;
 };
-export type AttendanceStatus = 'needsReview' | 'clockedIn' | 'absent';
+export type AttendanceStatus = "needsReview" | "clockedIn" | "absent";
 export type AttendanceSummary = {
   presentCount: number;
   /** Active, enrolled employees without a punch */
@@ -1494,7 +1643,7 @@ export type TimesheetSummary = {
   /** Most minutes first */
   departments: DepartmentTotal[];
 };
-export type ExportFormat = 'csv' | 'xlsx';
+export type ExportFormat = "csv" | "xlsx";
 export type VisitorResponse = {
   id: string;
   /** Null once erased */
@@ -1504,8 +1653,9 @@ export type VisitorResponse = {
   photoKey: string | null;
   erasedAt: string | null;
 };
-export type VisitStatus = 'pending' | 'verified' | 'rejected' | 'onSite' | 'checkedOut' | 'expired';
-export type IdType = 'passport' | 'nationalId' | 'driving' | 'other';
+export type VisitStatus =
+  "pending" | "verified" | "rejected" | "onSite" | "checkedOut" | "expired";
+export type IdType = "passport" | "nationalId" | "driving" | "other";
 export type VisitResponse = {
   id: string;
   siteId: string;
@@ -1629,30 +1779,36 @@ export type BodyUploadPhoto = {
   id?: string | null;
 };
 export type AuditAction =
-  | 'punchAdded'
-  | 'punchEdited'
-  | 'punchVoided'
-  | 'employeeCreated'
-  | 'employeeUpdated'
-  | 'employeeDeleted'
-  | 'employeesImported'
-  | 'faceEnrolled'
-  | 'faceConsentWithdrawn'
-  | 'siteCreated'
-  | 'siteUpdated'
-  | 'userCreated'
-  | 'userUpdated'
-  | 'userRemoved'
-  | 'passwordChanged'
-  | 'passwordReset'
-  | 'terminalPaired'
-  | 'terminalUpdated'
-  | 'terminalRevoked'
-  | 'timesheetExported'
-  | 'visitorLogExported'
-  | 'visitorErased';
+  | "punchAdded"
+  | "punchEdited"
+  | "punchVoided"
+  | "employeeCreated"
+  | "employeeUpdated"
+  | "employeeDeleted"
+  | "employeesImported"
+  | "faceEnrolled"
+  | "faceConsentWithdrawn"
+  | "siteCreated"
+  | "siteUpdated"
+  | "userCreated"
+  | "userUpdated"
+  | "userRemoved"
+  | "passwordChanged"
+  | "passwordReset"
+  | "terminalPaired"
+  | "terminalUpdated"
+  | "terminalRevoked"
+  | "timesheetExported"
+  | "visitorLogExported"
+  | "visitorErased";
 export type AuditCategory =
-  'punches' | 'employees' | 'settings' | 'users' | 'terminals' | 'exports' | 'visitors';
+  | "punches"
+  | "employees"
+  | "settings"
+  | "users"
+  | "terminals"
+  | "exports"
+  | "visitors";
 export type AuditChange = {
   field: string;
   oldValue: string | boolean | number | number | null;

@@ -1,0 +1,88 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '../../../components/buttons/Touchable';
+import { Divider } from '../../../components/layout/Divider';
+import { Text } from '../../../components/text/Text';
+import { useDayFigures } from '../../../hooks/attendance/useDayFigures';
+import { getDayStatus, listFlaggedPunches } from '../../../services/attendance/shifts';
+import { useLayoutSize } from '../../../themes/useLayoutSize';
+import { EmployeeIdentity } from '../EmployeeIdentity';
+import { StatusBadge } from '../StatusBadge';
+import type { DayRowProps } from './dayRowProps';
+import { Timeline, TimelineLabels } from './Timeline';
+
+export function DayTableHeader({ axis }: Pick<DayRowProps, 'axis'>): ReactElement {
+  const { t } = useTranslation('attendance');
+  const { isLandscape } = useLayoutSize();
+  return (
+    <>
+      <View aria-hidden style={styles.row}>
+        <View style={styles.cells}>
+          <Text variant="caption" color="textMuted" style={styles.employee}>
+            {t('columns.employee')}
+          </Text>
+          <View style={isLandscape ? styles.wideTimeline : styles.timeline}>
+            <TimelineLabels axis={axis} isCompact={!isLandscape} />
+          </View>
+          {(['in', 'out', 'total'] as const).map(column => (
+            <Text key={column} variant="caption" color="textMuted" style={styles[column]}>
+              {t(`columns.${column}`)}
+            </Text>
+          ))}
+        </View>
+        <View style={styles.status} />
+      </View>
+      <Divider inset={16} />
+    </>
+  );
+}
+
+export function DayTableRow({ day, date, axis, nowMs, onOpen, onFix }: DayRowProps): ReactElement {
+  const { t } = useTranslation('attendance');
+  const { isLandscape } = useLayoutSize();
+  const { clockIn, clockOut, total } = useDayFigures(day, date);
+  const flaggedPunch = listFlaggedPunches(day.shifts).at(0);
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={onOpen} style={styles.cells}>
+        <EmployeeIdentity employee={day} />
+        <View style={isLandscape ? styles.wideTimeline : styles.timeline}>
+          <Timeline shifts={day.shifts} axis={axis} nowMs={nowMs} />
+        </View>
+        <Text style={styles.in}>{clockIn.value}</Text>
+        <Text style={styles.out}>{clockOut.value}</Text>
+        <Text variant="bodyStrong" style={styles.total}>
+          {total.value}
+        </Text>
+      </Touchable>
+      {flaggedPunch ? (
+        <Touchable
+          accessibilityHint={t(`flags.${flaggedPunch.flag}.action`)}
+          onPress={() => onFix(flaggedPunch)}
+          style={styles.status}
+        >
+          <StatusBadge status={flaggedPunch.flag} icon={Pencil} />
+        </Touchable>
+      ) : (
+        <View style={styles.status}>
+          <StatusBadge status={getDayStatus(day.shifts)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingHorizontal: 16 },
+  cells: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
+  employee: { flex: 1 },
+  timeline: { flex: 0.7, marginRight: 4 },
+  wideTimeline: { flex: 1.7, marginRight: 20 },
+  in: { width: 56 },
+  out: { width: 68 },
+  total: { width: 72 },
+  status: { width: 124, alignItems: 'flex-end', justifyContent: 'center' },
+});

@@ -1,0 +1,80 @@
+import { readFile } from 'node:fs/promises';
+
+import { runQuery } from '../../dev/stack/database';
+import { SAMPLE_PORTRAIT_PATHS } from '../../dev/standIns/camera/photoFiles';
+import { addDays } from '../../src/services/time/dateRanges';
+import { buildDayPunches, buildPunch, getToday } from './attendanceInteractions';
+import type { Organisation } from './organisation';
+
+const HISTORY_DAY_COUNT = 63;
+const EMPLOYEES = [
+  { name: 'Amara Okafor', department: 'Design', times: ['08:57', '12:30', '13:15', '17:32'] },
+  { name: 'Ben Larsen', department: 'Engineering', times: ['09:04'] },
+  { name: 'Chen Wei', department: 'Finance', times: [] },
+  { name: 'Divya Rao', department: 'Support', times: [] },
+  { name: 'Elias Novak', department: 'Security', times: ['18:30'], hasOvernightShifts: true },
+  {
+    name: 'Fernanda Maria de los Ángeles Featherstonehaugh-Cholmondeley',
+    department: 'Research, Development and Strategic Partnerships',
+    times: ['09:12', '19:40'],
+  },
+  { name: 'Gustavo Lima', department: null, times: [] },
+  { name: 'Hana Sato', department: 'Design', times: [] },
+];
+
+/** Two months of weekdays, and on yesterday one example of each state. */
+export async function seedAttendance(organisation: Organisation) {
+  const today = getToday();
+  const yesterday = addDays(today, -1);
+  const { api } = await organisation.pairTerminal();
+  const ids = [];
+  for (const [employeeIndex, { times, ...fields }] of EMPLOYEES.entries()) {
+    const { id } = await organisation.createEmployee(fields);
+    const punches = buildDayPunches(id, yesterday, times);
+    for (let age = 2; age <= HISTORY_DAY_COUNT; age += 1) {
+      const date = addDays(today, -age);
+      const variation = (age * 7 + employeeIndex * 13) % 97;
+      const dayTimes = [
+        `08:${10 + (variation % 50)}`,
+        `1${7 - (variation % (employeeIndex + 1))}:30`,
+      ];
+      if (new Date(date).getUTCDay() % 6 !== 0) {
+        punches.push(...buildDayPunches(id, date, dayTimes.slice(0, variation < 2 ? 1 : 2)));
+      }
+    }
+    await api.post('/punches/batch', { punches });
+    ids.push(id);
+  }
+
+  const [amaraId, benId, chenId, divyaId, eliasId, , gustavoId] = ids;
+  const file = new File([await readFile(SAMPLE_PORTRAIT_PATHS.eileenCollins)], 'snapshot.jpg');
+  const { photoKey } = (await api.postForm('/photos', { file })).data;
+  const divyaPunches = buildDayPunches(divyaId, yesterday, ['12:25', '20:15', '20:20']);
+  await api.post('/punches/batch', {
+    punches: [
+      ...buildDayPunches(chenId, yesterday, ['07:45', '16:10']).map(punch => ({
+        ...punch,
+        method: 'pin',
+        score: null,
+        photoKey,
+      })),
+      ...divyaPunches,
+      buildPunch(gustavoId, 'out', yesterday, '17:02'),
+      buildPunch(eliasId, 'out', today, '02:00'),
+      buildPunch(amaraId, 'in', today, '08:50'),
+      buildPunch(benId, 'in', '2000-01-01', '00:03'),
+    ],
+  });
+  await organisation.api.patch(`/punches/${divyaPunches[0].id}`, {
+    at: buildPunch(divyaId, 'in', yesterday, '12:00').at,
+    note: 'Went straight to a customer call before clocking in',
+  });
+  await organisation.api.post(`/punches/${divyaPunches[2].id}/void`, {
+    note: 'Came back for her keys',
+  });
+  await runQuery(
+    process.env.TEST_DATABASE_URL!,
+    "UPDATE employees SET created_at = created_at - interval '1 year' WHERE site_id = $1",
+    [organisation.site.id],
+  );
+}
