@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../dev/fakeApi/createFakeApi';
 import { addPeopleRoutes, createFakeEmployee } from '../../dev/fakeApi/peopleRoutes';
 import type { EmployeeListItem } from '../../src/redux/api/generatedApi';
+import { fillField, pressButton } from './interactions';
 import { renderApp, type RenderOptions } from './renderApp';
 
 export function renderPeople(employees: EmployeeListItem[] = [], options: RenderOptions = {}) {
@@ -11,25 +12,21 @@ export function renderPeople(employees: EmployeeListItem[] = [], options: Render
   return renderApp({ api, role: 'admin', ...options });
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 export function toggleConsent() {
-  fireEvent.press(screen.getByRole('checkbox'));
+  return userEvent.press(screen.getByRole('checkbox'));
 }
 
 export function toggleSwitch(name: string) {
-  fireEvent.press(screen.getByRole('switch', { name }));
+  return userEvent.press(screen.getByRole('switch', { name }));
 }
 
 /** Opens the editor with the name, number and PIN filled in. */
 export async function openNewEmployee(employees: EmployeeListItem[] = []) {
   const app = await renderPeople(employees);
   await pressButton('Add');
-  fireEvent.changeText(await screen.findByLabelText('Full name'), 'Ben Larsen');
-  fireEvent.changeText(screen.getByLabelText('Employee number'), '0107');
-  fireEvent.changeText(screen.getByLabelText('PIN'), '4821');
+  await userEvent.paste(await screen.findByLabelText('Full name'), 'Ben Larsen');
+  await fillField('Employee number', '0107');
+  await fillField('PIN', '4821');
   return app;
 }
 

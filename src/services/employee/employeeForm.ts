@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { EmployeeResponse } from '../../redux/api/generatedApi';
+import { emailSchema } from '../auth/accountSchemas';
 import {
   MAX_EMPLOYEE_NUMBER_LENGTH,
   MAX_PIN_LENGTH,
@@ -27,7 +28,10 @@ const fieldsSchema = z.object({
   email: z
     .string()
     .trim()
-    .regex(/^$|^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'people:validation.emailInvalid'),
+    .refine(
+      email => email === '' || emailSchema.safeParse(email).success,
+      'people:validation.emailInvalid',
+    ),
   active: z.boolean(),
   hasOvernightShifts: z.boolean(),
   pin: z.string().trim(),

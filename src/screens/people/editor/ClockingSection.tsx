@@ -8,7 +8,7 @@ import { Keyboard } from 'react-native';
 import { FormTextField } from '../../../components/inputs/FormTextField';
 import { SwitchRow } from '../../../components/inputs/SwitchRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
-import { SectionHeader } from '../../../components/text/SectionHeader';
+import { Text } from '../../../components/text/Text';
 import type { EmployeeResponse } from '../../../redux/api/generatedApi';
 import type { EmployeeFormValues } from '../../../services/employee/employeeForm';
 import { getEnrolmentStatus, isConsentRecorded } from '../../../services/employee/enrolmentStatus';
@@ -59,7 +59,9 @@ export function ClockingSection({ employee }: { employee: EmployeeResponse | nul
 
   return (
     <>
-      <SectionHeader title={t('editor.clocking')} />
+      <Text role="heading" variant="heading">
+        {t('editor.clocking')}
+      </Text>
       <FormTextField
         control={control}
         name="pin"

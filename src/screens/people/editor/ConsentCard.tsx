@@ -31,7 +31,7 @@ export function ConsentCard({
       <Text role="heading" variant="bodyStrong">
         {t('consent.title')}
       </Text>
-      <Text variant="label" weight="regular" color="textMuted">
+      <Text variant="label" weight="regular">
         {t(isPinOnly ? 'consent.pinOnly' : 'consent.face')}
       </Text>
       {record?.consentAt ? (

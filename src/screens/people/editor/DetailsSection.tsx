@@ -4,10 +4,11 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { NEXT_FIELD_PROPS } from '../../../components/inputs/fieldProps';
 import { FormTextField } from '../../../components/inputs/FormTextField';
 import { SwitchRow } from '../../../components/inputs/SwitchRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
-import { SectionHeader } from '../../../components/text/SectionHeader';
+import { Text } from '../../../components/text/Text';
 import type { EmployeeFormValues } from '../../../services/employee/employeeForm';
 import { FIELD_ICONS } from '../fieldIcons';
 import { DepartmentField } from './DepartmentField';
@@ -19,7 +20,9 @@ export function DetailsSection(): ReactElement {
   const { field: overnight } = useController({ control, name: 'hasOvernightShifts' });
   return (
     <>
-      <SectionHeader title={t('editor.details')} />
+      <Text role="heading" variant="heading">
+        {t('editor.details')}
+      </Text>
       <FormTextField
         control={control}
         name="name"
@@ -27,8 +30,7 @@ export function DetailsSection(): ReactElement {
         icon={FIELD_ICONS.name}
         isPrivate
         autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
+        {...NEXT_FIELD_PROPS}
         onSubmitEditing={() => setFocus('number')}
       />
       <FormTextField
@@ -39,8 +41,7 @@ export function DetailsSection(): ReactElement {
         isPrivate
         autoCapitalize="characters"
         keyboardType="numbers-and-punctuation"
-        returnKeyType="next"
-        submitBehavior="submit"
+        {...NEXT_FIELD_PROPS}
         onSubmitEditing={() => setFocus('email')}
       />
       <FormTextField

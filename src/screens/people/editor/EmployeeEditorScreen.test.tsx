@@ -3,18 +3,18 @@ import { compareSync } from 'bcryptjs';
 
 import { FakeApiError } from '../../../../dev/fakeApi/fakeRouter';
 import { createFakeEmployee } from '../../../../dev/fakeApi/peopleRoutes';
+import { pressButton } from '../../../../test/app/interactions';
 import {
   openNewEmployee,
   openStoredEmployee,
-  pressButton,
   toggleConsent,
   toggleSwitch,
 } from '../../../../test/app/peopleScreens';
 import type { EmployeeCreate } from '../../../redux/api/generatedApi';
 
 async function saveAsPinOnly() {
-  toggleSwitch('PIN only');
-  toggleConsent();
+  await toggleSwitch('PIN only');
+  await toggleConsent();
   await pressButton('Save');
 }
 
@@ -46,9 +46,9 @@ describe('a new employee', () => {
 
   test('must agree again when the consent text changes', async () => {
     await openNewEmployee();
-    toggleConsent();
+    await toggleConsent();
 
-    toggleSwitch('PIN only');
+    await toggleSwitch('PIN only');
 
     await screen.findByText(/No template of my face/);
     expect(screen.getByRole('checkbox')).not.toBeChecked();
@@ -98,7 +98,7 @@ describe('a new employee', () => {
 describe('a stored employee', () => {
   test('is saved with only the edited fields after a concurrent change', async () => {
     const { api, employee } = await openStoredEmployee();
-    toggleSwitch('Active');
+    await toggleSwitch('Active');
     selectDepartment('');
     employee.name = 'Amara Eze';
     act(() => api.emitEvent('employee:updated'));

@@ -31,19 +31,15 @@ export function FaceCard({ status, captures, error, onCapture }: FaceCardProps):
   const state = captures.length > 0 ? 'captured' : STATES_BY_STATUS[status];
   return (
     <Card>
-      <View style={styles.summary}>
-        <View style={styles.texts}>
-          <Text role="heading" variant="bodyStrong">
-            {t('face.title')}
-          </Text>
-          <Text variant="caption" color={state === 'outdated' ? 'warning' : 'textMuted'}>
-            {t(`face.descriptions.${state}`)}
-          </Text>
-        </View>
-        {state !== 'outdated' && (
-          <PoseThumbnails captures={captures} isEnrolled={state === 'enrolled'} />
-        )}
+      <View style={styles.header}>
+        <Text role="heading" variant="bodyStrong">
+          {t('face.title')}
+        </Text>
+        <PoseThumbnails captures={captures} isEnrolled={state === 'enrolled'} />
       </View>
+      <Text variant="caption" color={state === 'outdated' ? 'warning' : 'textMuted'}>
+        {t(`face.descriptions.${state}`)}
+      </Text>
       <Button
         variant="secondary"
         size="small"
@@ -57,6 +53,5 @@ export function FaceCard({ status, captures, error, onCapture }: FaceCardProps):
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  texts: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

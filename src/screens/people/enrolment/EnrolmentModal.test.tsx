@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeEmployee } from '../../../../dev/fakeApi/peopleRoutes';
+import { pressButton } from '../../../../test/app/interactions';
 import {
   openNewEmployee,
   openStoredEmployee,
-  pressButton,
   toggleConsent,
 } from '../../../../test/app/peopleScreens';
 import { MODEL_ID } from '../../../services/face/faceVector';
@@ -21,7 +21,7 @@ afterEach(() => {
 async function startCapture() {
   const app = await openNewEmployee();
   app.device.cameraControls.showPerson(1);
-  toggleConsent();
+  await toggleConsent();
   await pressButton('Capture face');
   return app;
 }
@@ -94,7 +94,7 @@ test('re-enrolment excludes the employee from the duplicate check', async () => 
 test('a denied camera offers PIN only', async () => {
   const { device } = await openNewEmployee();
   device.cameraControls.setPermission('denied');
-  toggleConsent();
+  await toggleConsent();
   await pressButton('Capture face');
 
   await pressButton('Use PIN only');

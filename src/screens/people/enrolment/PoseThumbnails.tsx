@@ -26,7 +26,7 @@ export function PoseThumbnails({
   const { t } = useTranslation('people');
   const styles = useStyles();
   return (
-    <View style={styles.thumbnails}>
+    <View style={[styles.thumbnails, { gap: size / 6 }]}>
       {ENROLMENT_POSES.map((pose, index) => (
         <View
           key={pose}
@@ -55,7 +55,7 @@ export function PoseThumbnails({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  thumbnails: { flexDirection: 'row', justifyContent: 'center', gap: 4 },
+  thumbnails: { flexDirection: 'row', justifyContent: 'center' },
   ring: {
     alignItems: 'center',
     justifyContent: 'center',

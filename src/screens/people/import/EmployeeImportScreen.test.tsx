@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { FakeApiError } from '../../../../dev/fakeApi/fakeRouter';
-import { pressButton, renderPeople } from '../../../../test/app/peopleScreens';
+import { pressButton } from '../../../../test/app/interactions';
+import { renderPeople } from '../../../../test/app/peopleScreens';
 import type { ImportRow } from '../../../redux/api/generatedApi';
 import { MAX_FILE_BYTES } from '../../../services/employee/staffListImport';
 
@@ -31,10 +32,14 @@ async function openImport(rows: ImportRow[], byteCount = 100) {
   return api;
 }
 
+async function chooseFile() {
+  await userEvent.press(await screen.findByRole('button', { name: 'Choose a file' }));
+}
+
 test('choosing a file only previews it', async () => {
   const api = await openImport([NEW_ROW]);
 
-  await pressButton('Choose a file');
+  await chooseFile();
 
   await screen.findByText('Row 2 · 0042');
   expect(api.listRequests(IMPORT_ROUTE)).toMatchObject([{ query: { dryRun: true } }]);
@@ -43,7 +48,7 @@ test('choosing a file only previews it', async () => {
 test('the preview names a replaced name and the unread columns', async () => {
   await openImport([{ ...NEW_ROW, action: 'update', previousName: 'Ben Li' }]);
 
-  await pressButton('Choose a file');
+  await chooseFile();
 
   expect(await screen.findByText('Replaces the name Ben Li')).toBeOnTheScreen();
   expect(screen.getByText('Columns left out: Cost centre')).toBeOnTheScreen();
@@ -52,7 +57,7 @@ test('the preview names a replaced name and the unread columns', async () => {
 test('a row error blocks the import', async () => {
   await openImport([NEW_ROW, ERROR_ROW]);
 
-  await pressButton('Choose a file');
+  await chooseFile();
 
   await screen.findByText('An earlier row has the same number.');
   expect(screen.getByRole('button', { name: 'Import 1 person' })).toBeDisabled();
@@ -60,7 +65,7 @@ test('a row error blocks the import', async () => {
 
 test('skipping the errors imports the other rows', async () => {
   const api = await openImport([NEW_ROW, ERROR_ROW]);
-  await pressButton('Choose a file');
+  await chooseFile();
 
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Skip 1 row with an error' }));
   await pressButton('Import 1 person');
@@ -76,7 +81,7 @@ test('a refused file shows the cause and the row', async () => {
   const api = await openImport([]);
   api.failRoute(IMPORT_ROUTE, new FakeApiError(422, 'malformedCsv', 'file.17'));
 
-  await pressButton('Choose a file');
+  await chooseFile();
 
   expect(await screen.findByText(/quotation mark is unclosed/)).toBeOnTheScreen();
   expect(screen.getByText('Row 17')).toBeOnTheScreen();
@@ -85,7 +90,7 @@ test('a refused file shows the cause and the row', async () => {
 test('a file over the size limit is not uploaded', async () => {
   const api = await openImport([], MAX_FILE_BYTES + 1);
 
-  await pressButton('Choose a file');
+  await chooseFile();
 
   await screen.findByText(/larger than 10 MB/);
   expect(api.listRequests(IMPORT_ROUTE)).toEqual([]);

@@ -6,5 +6,12 @@ import { useCurrentSite } from '../../../hooks/useSession';
 
 export function ImportFrame(props: { footer?: ReactNode; children: ReactNode }): ReactElement {
   const { t } = useTranslation('people');
-  return <StackScreen {...props} eyebrow={useCurrentSite().name} title={t('import.title')} />;
+  return (
+    <StackScreen
+      {...props}
+      width="form"
+      eyebrow={useCurrentSite().name}
+      title={t('import.title')}
+    />
+  );
 }

@@ -75,7 +75,6 @@ export function ImportPreview({
         options={filterOptions}
         value={filter}
         onChange={setFilter}
-        isWrapping
       />
     </>
   );

@@ -20,7 +20,7 @@ const TONES_BY_STATUS = {
   out: 'neutral',
   inactive: 'neutral',
   pinOnly: 'warning',
-  notEnrolled: 'danger',
+  notEnrolled: 'warning',
   outdated: 'warning',
 } as const;
 
