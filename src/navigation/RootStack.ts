@@ -7,7 +7,7 @@ import { kioskRoutes } from './routes/kioskRoutes';
 import { peopleRoutes } from './routes/peopleRoutes';
 import { rollCallKioskRoutes, rollCallStaffRoutes } from './routes/rollCallRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
-import { setupRoutes } from './routes/setupRoutes';
+import { setupRoutes, setupStaffRoutes } from './routes/setupRoutes';
 import { terminalKioskRoutes, terminalStaffRoutes } from './routes/terminalRoutes';
 import { visitorRoutes } from './routes/visitorRoutes';
 import { StaffTabs } from './StaffTabs';
@@ -22,6 +22,7 @@ export const RootStack = createNativeStackNavigator({
     Staff: {
       if: useIsStaff,
       screens: {
+        ...setupStaffRoutes,
         StaffTabs,
         ...peopleRoutes,
         ...attendanceRoutes,

@@ -16,6 +16,8 @@ interface DateTimeFieldProps
   extends FieldProps, Omit<DateTimeDialogProps, 'onCancel' | 'onConfirm'> {
   /** The device's `DateTimeDialog`. */
   Dialog: ComponentType<DateTimeDialogProps>;
+  /** Where the dialog starts while `value` is empty. */
+  initialValue?: string;
   onChange: (value: string) => void;
 }
 
@@ -23,6 +25,7 @@ export function DateTimeField({
   Dialog,
   mode,
   value,
+  initialValue = value,
   minimumDate,
   maximumDate,
   onChange,
@@ -31,7 +34,7 @@ export function DateTimeField({
   const { t } = useTranslation();
   const formatDate = useDateFormat();
   const [isOpen, setIsOpen] = useState(false);
-  const text = mode === 'date' ? formatDate(value, 'dayMonthYear') : value;
+  const text = value && mode === 'date' ? formatDate(value, 'dayMonthYear') : value || undefined;
 
   function openDialog(): void {
     Keyboard.dismiss();
@@ -50,6 +53,7 @@ export function DateTimeField({
           text={text}
           placeholder={t('field.choose')}
           icon={mode === 'date' ? CalendarDays : Clock}
+          hasChevron={false}
           isOpen={isOpen}
           error={fieldProps.error}
         />
@@ -57,7 +61,7 @@ export function DateTimeField({
       {isOpen && (
         <Dialog
           mode={mode}
-          value={value}
+          value={value || initialValue}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onConfirm={confirmValue}

@@ -11,6 +11,7 @@ interface FieldValueProps {
   text: string | undefined;
   placeholder: string;
   icon?: IconSource;
+  hasChevron?: boolean;
   isOpen: boolean;
   error?: string;
 }
@@ -20,6 +21,7 @@ export function FieldValue({
   text,
   placeholder,
   icon,
+  hasChevron = true,
   isOpen,
   error,
 }: FieldValueProps): ReactElement {
@@ -29,7 +31,7 @@ export function FieldValue({
       <Text color={text === undefined ? 'textMuted' : 'text'} numberOfLines={1} style={styles.text}>
         {text ?? placeholder}
       </Text>
-      <Icon icon={ChevronDown} />
+      {hasChevron && <Icon icon={ChevronDown} />}
     </View>
   );
 }

@@ -10,29 +10,31 @@ import { SectionHeader } from '../../../components/text/SectionHeader';
 import { Text } from '../../../components/text/Text';
 import { useTerminalValue } from '../../../hooks/terminal/useTerminalState';
 
-/** The progress of the first sync, or the offline banner. */
+/** The progress of the first sync, and the offline banner. */
 export function SyncNotice(): ReactElement | null {
   const { t } = useTranslation('kiosk');
   const isOffline = useTerminalValue('isOffline');
   const progress = useTerminalValue('firstSyncProgress');
 
-  if (progress !== null) {
-    return (
-      <Card>
-        <View>
-          <SectionHeader
-            title={t('sync.firstSync')}
-            action={<Text color="textMuted">{`${Math.floor(progress * 100)}%`}</Text>}
-          />
-          <Text variant="caption" color={isOffline ? 'warning' : 'textMuted'}>
-            {t(isOffline ? 'sync.firstSyncPaused' : 'sync.firstSyncMessage')}
-          </Text>
-        </View>
-        <ProgressBar label={t('sync.firstSync')} progress={progress} />
-      </Card>
-    );
-  }
-  return isOffline ? (
-    <Banner isCentered tone="warning" icon={CloudOff} message={t('sync.offline')} />
-  ) : null;
+  return (
+    <>
+      {progress !== null && (
+        <Card>
+          <View>
+            <SectionHeader
+              title={t('sync.firstSync')}
+              action={<Text color="textMuted">{`${Math.floor(progress * 100)}%`}</Text>}
+            />
+            <Text variant="caption" color={isOffline ? 'warning' : 'textMuted'}>
+              {t(isOffline ? 'sync.firstSyncPaused' : 'sync.firstSyncMessage')}
+            </Text>
+          </View>
+          <ProgressBar label={t('sync.firstSync')} progress={progress} />
+        </Card>
+      )}
+      {isOffline && (
+        <Banner isCentered tone="warning" icon={CloudOff} message={t('sync.offline')} />
+      )}
+    </>
+  );
 }
