@@ -21,10 +21,10 @@ export async function signIn(page: Page, email: string, password = PASSWORD) {
   await pressButton(page, 'Sign in');
 }
 
-export async function createAdmin(page: Page) {
+export async function createAdmin(page: Page, email = createUniqueEmail('maya')) {
   await pressButton(page, 'Create account');
   await fillField(page, 'Your name', 'Maya Lindqvist');
-  await fillField(page, 'E-mail', createUniqueEmail('maya'));
+  await fillField(page, 'E-mail', email);
   await fillField(page, 'Password', PASSWORD);
   await pressButton(page, 'Create admin');
 }
