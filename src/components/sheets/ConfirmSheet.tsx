@@ -15,6 +15,7 @@ interface ConfirmSheetProps {
   isDestructive?: boolean;
   isLoading?: boolean;
   error?: string;
+  size?: 'kiosk';
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -27,6 +28,7 @@ export function ConfirmSheet({
   isDestructive,
   isLoading,
   error,
+  size,
   onConfirm,
   onCancel,
 }: ConfirmSheetProps): ReactElement {
@@ -34,16 +36,23 @@ export function ConfirmSheet({
   return (
     <Sheet
       title={title}
+      size={size}
       onClose={onCancel}
       footer={
         <>
           <Button
+            size={size}
             label={confirmLabel}
             isDestructive={isDestructive}
             isLoading={isLoading}
             onPress={onConfirm}
           />
-          <Button variant="outline" label={cancelLabel ?? t('actions.cancel')} onPress={onCancel} />
+          <Button
+            size={size}
+            variant="outline"
+            label={cancelLabel ?? t('actions.cancel')}
+            onPress={onCancel}
+          />
         </>
       }
     >
