@@ -11,8 +11,8 @@ import { usePurposeText } from '../../hooks/desk/usePurposeText';
 import { useLayoutSize } from '../../themes/useLayoutSize';
 import { VisitorPhoto } from './VisitorPhoto';
 
-/** From this screen width, the detail pane has room for the facts beside a large photo. */
-const LARGE_PHOTO_MIN_WIDTH = 1_000;
+/** From this screen width, the detail pane has room for the facts beside the photo. */
+const WIDE_PANE_MIN_WIDTH = 1_000;
 
 interface DetailLayoutProps {
   name: string;
@@ -43,7 +43,7 @@ export function DetailLayout({
   const { t } = useTranslation('desk');
   const getPurposeText = usePurposeText();
   const { isWide, width } = useLayoutSize();
-  const hasLargePhoto = isWide && width >= LARGE_PHOTO_MIN_WIDTH;
+  const isNarrowPane = isWide && width < WIDE_PANE_MIN_WIDTH;
   const host = hostName ?? t('removedHost');
   const hostText = purpose
     ? t('detail.purposeAndHost', { purpose: getPurposeText(purpose), host })
@@ -60,17 +60,17 @@ export function DetailLayout({
   return (
     <Frame testID="visitor-detail" style={[styles.frame, isWide && styles.card]}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <View style={styles.header}>
-          <VisitorPhoto name={name} photoKey={photoKey} size={hasLargePhoto ? 196 : 120} />
+        <View style={[styles.header, !isNarrowPane && styles.rowHeader]}>
+          <VisitorPhoto name={name} photoKey={photoKey} size={isWide ? 196 : 120} />
           <View style={styles.identity}>
             <View style={styles.badges}>{badges}</View>
-            <Text role="heading" variant={hasLargePhoto ? 'title' : 'heading'}>
+            <Text role="heading" variant={isWide ? 'title' : 'heading'}>
               {name}
             </Text>
-            {hasLargePhoto && factList}
+            {isWide && factList}
           </View>
         </View>
-        {!hasLargePhoto && factList}
+        {!isWide && factList}
         {children}
       </ScrollView>
       {footer}
@@ -82,8 +82,9 @@ const styles = StyleSheet.create({
   frame: { flex: 1, gap: 12, paddingBottom: 16 },
   card: { padding: 24, paddingBottom: 24 },
   content: { gap: 20 },
-  header: { flexDirection: 'row', gap: 20 },
-  identity: { flex: 1, justifyContent: 'center', gap: 8 },
+  header: { gap: 20 },
+  rowHeader: { flexDirection: 'row' },
+  identity: { flexShrink: 1, justifyContent: 'center', gap: 8 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   facts: { gap: 8 },
 });

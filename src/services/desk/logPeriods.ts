@@ -2,10 +2,10 @@ import type { VisitResponse } from '../../redux/api/generatedApi';
 import { addDays, type DateRange } from '../time/dateRanges';
 import { getSiteDate } from '../time/formatTime';
 
-export const LOG_PERIODS = ['all', 'today', 'week', 'month', 'custom'] as const;
+export const LOG_PERIODS = ['all', 'week', 'month', 'custom'] as const;
 export type LogPeriod = (typeof LOG_PERIODS)[number];
 
-const DAY_COUNTS = { today: 1, week: 7, month: 30, custom: 30 };
+const DAY_COUNTS = { week: 7, month: 30, custom: 30 };
 
 /** Null for all time. For `custom`, this is the range that the date fields start with. */
 export function getLogRange(period: LogPeriod, today: string): DateRange | null {

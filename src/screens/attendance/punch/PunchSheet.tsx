@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionPair } from '../../../components/buttons/ActionPair';
 import { Banner } from '../../../components/feedback/Banner';
 import { QueryContent } from '../../../components/feedback/QueryContent';
 import { ListSkeleton } from '../../../components/feedback/Skeleton';
@@ -11,7 +12,6 @@ import { useErrorText } from '../../../hooks/useErrorText';
 import { useCurrentSite } from '../../../hooks/useSession';
 import { type PunchDetail, useGetPunchQuery } from '../../../redux/api/generatedApi';
 import { getPunchValues } from '../../../services/attendance/punchSchemas';
-import { ActionPair } from '../../desk/ActionPair';
 import { FixFlagSheet } from './FixFlagSheet';
 import { FlagBanner } from './FlagBanner';
 import { PunchFacts } from './PunchFacts';

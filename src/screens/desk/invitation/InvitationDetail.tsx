@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ActionPair } from '../../../components/buttons/ActionPair';
 import { IconText } from '../../../components/display/IconText';
 import { Banner } from '../../../components/feedback/Banner';
 import { useToast } from '../../../components/feedback/ToastProvider';
@@ -20,7 +21,6 @@ import {
 } from '../../../redux/api/generatedApi';
 import { createThemedStyles } from '../../../themes/createThemedStyles';
 import { RADII } from '../../../themes/tokens';
-import { ActionPair } from '../ActionPair';
 import { DetailLayout } from '../DetailLayout';
 import { StatusBadge } from '../StatusBadge';
 

@@ -12,13 +12,16 @@ interface PurposeFieldProps {
   value: string;
   error: string | undefined;
   onChange: (purpose: string) => void;
+  size?: 'staff' | 'kiosk';
 }
 
-export function PurposeField({ value, error, onChange }: PurposeFieldProps): ReactElement {
+export function PurposeField({ value, error, onChange, size }: PurposeFieldProps): ReactElement {
   const { t } = useTranslation('desk');
-  const [choice, setChoice] = useState(CHOICES.find(preset => preset === value) ?? 'other');
+  const [choice, setChoice] = useState(
+    value === '' ? null : (CHOICES.find(preset => preset === value) ?? 'other'),
+  );
 
-  function selectChoice(nextChoice: typeof choice): void {
+  function selectChoice(nextChoice: (typeof CHOICES)[number]): void {
     if (nextChoice !== choice) {
       setChoice(nextChoice);
       onChange(nextChoice === 'other' ? '' : nextChoice);
@@ -26,9 +29,10 @@ export function PurposeField({ value, error, onChange }: PurposeFieldProps): Rea
   }
 
   return (
-    <Field label={t('invite.purpose')}>
+    <Field label={t('invite.purpose')} error={choice === 'other' ? undefined : error}>
       <ChipGroup
         isWrapping
+        size={size}
         label={t('invite.purpose')}
         options={CHOICES.map(option => ({ value: option, label: t(`purposes.${option}`) }))}
         value={choice}
@@ -36,7 +40,9 @@ export function PurposeField({ value, error, onChange }: PurposeFieldProps): Rea
       />
       {choice === 'other' && (
         <TextField
-          autoFocus
+          autoFocus={value === ''}
+          size={size}
+          isPrivate={size === 'kiosk'}
           isLabelHidden
           label={t('invite.otherPurpose')}
           placeholder={t('invite.otherPurpose')}

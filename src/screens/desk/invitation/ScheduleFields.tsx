@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ErrorText } from '../../../components/feedback/ErrorText';
 import { DateTimeField } from '../../../components/inputs/DateTimeField';
+import { FieldRow } from '../../../components/inputs/FieldRow';
 import { useDevice } from '../../../hooks/useServices';
 import { useSiteToday } from '../../../hooks/useSiteToday';
 import type { InvitationInput } from '../../../services/desk/deskForms';
@@ -25,28 +26,24 @@ export function ScheduleFields({ value, error, onChange }: ScheduleFieldsProps):
   const today = useSiteToday();
   return (
     <View style={styles.fields}>
-      <View style={styles.row}>
-        <View style={styles.date}>
-          <DateTimeField
-            Dialog={DateTimeDialog}
-            mode="date"
-            label={t('invite.date')}
-            value={value.date}
-            minimumDate={today}
-            maximumDate={addDays(today, MAX_LEAD_DAYS)}
-            onChange={date => onChange({ ...value, date })}
-          />
-        </View>
-        <View style={styles.time}>
-          <DateTimeField
-            Dialog={DateTimeDialog}
-            mode="time"
-            label={t('invite.time')}
-            value={value.time}
-            onChange={time => onChange({ ...value, time })}
-          />
-        </View>
-      </View>
+      <FieldRow>
+        <DateTimeField
+          Dialog={DateTimeDialog}
+          mode="date"
+          label={t('invite.date')}
+          value={value.date}
+          minimumDate={today}
+          maximumDate={addDays(today, MAX_LEAD_DAYS)}
+          onChange={date => onChange({ ...value, date })}
+        />
+        <DateTimeField
+          Dialog={DateTimeDialog}
+          mode="time"
+          label={t('invite.time')}
+          value={value.time}
+          onChange={time => onChange({ ...value, time })}
+        />
+      </FieldRow>
       {error !== undefined && <ErrorText error={error} />}
     </View>
   );
@@ -54,7 +51,4 @@ export function ScheduleFields({ value, error, onChange }: ScheduleFieldsProps):
 
 const styles = StyleSheet.create({
   fields: { gap: 8 },
-  row: { flexDirection: 'row', gap: 12 },
-  date: { flex: 4 },
-  time: { flex: 3 },
 });

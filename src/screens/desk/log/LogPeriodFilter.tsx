@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '../../../components/inputs/ChipGroup';
 import { DateTimeField } from '../../../components/inputs/DateTimeField';
+import { FieldRow } from '../../../components/inputs/FieldRow';
 import { useDevice } from '../../../hooks/useServices';
 import { useSiteToday } from '../../../hooks/useSiteToday';
 import { getLogRange, LOG_PERIODS, type LogPeriod } from '../../../services/desk/logPeriods';
@@ -44,30 +44,21 @@ export function LogPeriodFilter({
         onChange={option => onChange({ period: option, range: getLogRange(option, today) })}
       />
       {period === 'custom' && range && (
-        <View style={styles.row}>
-          <View style={styles.field}>
-            <DateTimeField
-              {...fieldProps}
-              label={t('log.from')}
-              value={range.startDate}
-              onChange={date => selectDates(date, date > range.endDate ? date : range.endDate)}
-            />
-          </View>
-          <View style={styles.field}>
-            <DateTimeField
-              {...fieldProps}
-              label={t('log.to')}
-              value={range.endDate}
-              onChange={date => selectDates(date < range.startDate ? date : range.startDate, date)}
-            />
-          </View>
-        </View>
+        <FieldRow>
+          <DateTimeField
+            {...fieldProps}
+            label={t('log.from')}
+            value={range.startDate}
+            onChange={date => selectDates(date, date > range.endDate ? date : range.endDate)}
+          />
+          <DateTimeField
+            {...fieldProps}
+            label={t('log.to')}
+            value={range.endDate}
+            onChange={date => selectDates(date < range.startDate ? date : range.startDate, date)}
+          />
+        </FieldRow>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12 },
-  field: { flex: 1 },
-});

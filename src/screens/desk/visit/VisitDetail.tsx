@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ActionPair } from '../../../components/buttons/ActionPair';
 import { Button } from '../../../components/buttons/Button';
 import { Badge } from '../../../components/display/Badge';
 import { Banner } from '../../../components/feedback/Banner';
@@ -17,7 +18,6 @@ import { useCurrentUser } from '../../../hooks/useSession';
 import type { VisitRejection, VisitResponse } from '../../../redux/api/generatedApi';
 import { verificationSchema } from '../../../services/desk/deskForms';
 import { isVisitOpen } from '../../../services/desk/visitTimeline';
-import { ActionPair } from '../ActionPair';
 import { DetailLayout } from '../DetailLayout';
 import { StatusBadge } from '../StatusBadge';
 import { CheckoutSheet } from './CheckoutSheet';
@@ -91,15 +91,6 @@ export function VisitDetail({ visit, onDecided }: VisitDetailProps): ReactElemen
           onPress={() => setOpenSheet('checkout')}
         />
       )}
-      {isAdmin && !isVisitOpen(visit) && visitor.erasedAt === null && (
-        <Button
-          isDestructive
-          variant="outline"
-          icon={Eraser}
-          label={t('erase.action')}
-          onPress={() => setOpenSheet('erase')}
-        />
-      )}
     </>
   );
 
@@ -127,6 +118,16 @@ export function VisitDetail({ visit, onDecided }: VisitDetailProps): ReactElemen
           <VerificationFields control={form.control} onSubmit={submitForm} />
         ) : (
           <VisitTimeline visit={visit} />
+        )}
+        {isAdmin && !isVisitOpen(visit) && visitor.erasedAt === null && (
+          <Button
+            isDestructive
+            variant="link"
+            size="small"
+            icon={Eraser}
+            label={t('erase.action')}
+            onPress={() => setOpenSheet('erase')}
+          />
         )}
       </DetailLayout>
       {openSheet === 'reject' && (

@@ -7,22 +7,15 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Icon, type IconSource } from '../../../components/display/Icon';
-import { SectionHeader } from '../../../components/text/SectionHeader';
-import { Text } from '../../../components/text/Text';
+import { EventTimeline, type TimelineEvent } from '../../../components/display/EventTimeline';
 import { useCurrentSite } from '../../../hooks/useSession';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import type { VisitResponse } from '../../../redux/api/generatedApi';
 import { listVisitEvents, type VisitEventType } from '../../../services/desk/visitTimeline';
 import { getSiteDate } from '../../../services/time/formatTime';
-import { createThemedStyles } from '../../../themes/createThemedStyles';
-import { type Tone, TONES } from '../../../themes/theme';
-import { useTheme } from '../../../themes/ThemeProvider';
-import { RADII } from '../../../themes/tokens';
 
-const EVENT_MARKERS: Record<VisitEventType, { icon: IconSource; tone: Tone }> = {
+const EVENT_MARKERS: Record<VisitEventType, Pick<TimelineEvent, 'icon' | 'tone'>> = {
   invited: { icon: Mail, tone: 'neutral' },
   checkedIn: { icon: LogIn, tone: 'neutral' },
   verified: { icon: ShieldCheck, tone: 'success' },
@@ -34,12 +27,9 @@ const EVENT_MARKERS: Record<VisitEventType, { icon: IconSource; tone: Tone }> = 
 
 export function VisitTimeline({ visit }: { visit: VisitResponse }): ReactElement {
   const { t } = useTranslation('desk');
-  const styles = useStyles();
-  const { colors } = useTheme();
   const { timeZone } = useCurrentSite();
   const { formatTime, formatDateTime } = useTimeFormat(timeZone);
   const checkInDate = getSiteDate(visit.checkInAt, timeZone);
-  const events = listVisitEvents(visit);
 
   function describeUser(user: string | null): string | null {
     return user && t('timeline.byUser', { user });
@@ -58,52 +48,16 @@ export function VisitTimeline({ visit }: { visit: VisitResponse }): ReactElement
     erased: [t('timeline.erasedDetail')],
   };
 
-  return (
-    <View style={styles.timeline}>
-      <SectionHeader title={t('timeline.title')} />
-      <View role="list">
-        {events.map(({ type, at }, index) => {
-          const { icon, tone } = EVENT_MARKERS[type];
-          return (
-            <View key={type} accessible role="listitem" style={styles.event}>
-              <View style={styles.track}>
-                <View style={[styles.marker, { backgroundColor: colors[TONES[tone].tint] }]}>
-                  <Icon icon={icon} size={18} color={TONES[tone].text} />
-                </View>
-                {index < events.length - 1 && <View style={styles.connector} />}
-              </View>
-              <View style={styles.texts}>
-                <View style={styles.titleRow}>
-                  <Text variant="bodyStrong">{t(`timeline.${type}`)}</Text>
-                  <Text color="textMuted">
-                    {getSiteDate(at, timeZone) === checkInDate
-                      ? formatTime(at)
-                      : formatDateTime(at, 'dayMonthYear')}
-                  </Text>
-                </View>
-                <Text variant="caption" color="textMuted">
-                  {detailLines[type].filter(Boolean).join(' · ')}
-                </Text>
-              </View>
-            </View>
-          );
-        })}
-      </View>
-    </View>
-  );
-}
+  const events = listVisitEvents(visit).map(({ type, at }) => ({
+    ...EVENT_MARKERS[type],
+    key: type,
+    title: t(`timeline.${type}`),
+    time:
+      getSiteDate(at, timeZone) === checkInDate
+        ? formatTime(at)
+        : formatDateTime(at, 'dayMonthYear'),
+    detail: detailLines[type].filter(Boolean).join(' · '),
+  }));
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  timeline: { gap: 12 },
-  event: { flexDirection: 'row', gap: 12 },
-  track: { alignItems: 'center' },
-  marker: { padding: 9, borderRadius: RADII.full },
-  connector: { flex: 1, width: 2, marginVertical: 4, backgroundColor: colors.border },
-  texts: { flex: 1, paddingBottom: 16 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 8,
-  },
-}));
+  return <EventTimeline title={t('timeline.title')} events={events} />;
+}

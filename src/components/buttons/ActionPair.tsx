@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/buttons/Button';
+import { Button } from './Button';
 
 interface ActionPairProps {
   destructive: ComponentProps<typeof Button>;
