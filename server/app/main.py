@@ -1,4 +1,5 @@
 import asyncio
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, closing
@@ -67,6 +68,8 @@ def log_setup_code(runtime: Runtime) -> None:
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     with closing(app.state.runtime) as runtime:
         await asyncio.to_thread(log_setup_code, runtime)
+        # Otherwise each full collection rescans every imported module, a pause of about 100 ms.
+        gc.freeze()
         async with app.state.socket_server.run_background_tasks():
             yield
 

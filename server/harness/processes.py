@@ -96,7 +96,11 @@ class ServiceProcess:
                 stderr=log,
                 user=self.user,
             )
-        wait_until(self._is_listening)
+        try:
+            wait_until(self._is_listening, timeout_seconds=180)
+        except BaseException:
+            self.stop()
+            raise
 
     def stop(self, signal_number: int = signal.SIGTERM) -> None:
         self.process.send_signal(signal_number)
