@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { baseApi } from '../redux/api/baseApi';
-import { useListSitesQuery } from '../redux/api/generatedApi';
+import { baseApi, LIVE_QUERY_OPTIONS } from '../redux/api/baseApi';
+import { useGetCurrentUserQuery, useListSitesQuery } from '../redux/api/generatedApi';
 import { startLiveUpdates } from '../redux/api/liveUpdates';
 import { useServices } from './useServices';
 import { useAppDispatch, useAppSelector } from './useStore';
@@ -23,6 +23,7 @@ export function useBackgroundSync(): void {
   // Android can unmount the app and keep its process; the cache's timers must not outlive it.
   useEffect(() => () => void dispatch(baseApi.util.resetApiState()), [dispatch]);
 
-  // The session slice copies changes that another admin makes to the selected site.
+  // The session slice copies changes that another admin makes to the selected site or to the role.
+  useGetCurrentUserQuery(undefined, { ...LIVE_QUERY_OPTIONS, skip: !siteId });
   useListSitesQuery(undefined, { skip: !siteId });
 }

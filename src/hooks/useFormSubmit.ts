@@ -9,6 +9,8 @@ interface FormSubmit {
   isSubmitting: boolean;
   /** A failure that concerns no single field. */
   errorText: string | undefined;
+  /** The same state as the props of a `FormSheet`. */
+  sheetProps: { onSubmit: () => void; isSubmitting: boolean; isDirty: boolean; error?: string };
 }
 
 /** Submits `form`, and shows a server error at the field that it names. */
@@ -19,7 +21,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
 ): FormSubmit {
   const { t } = useTranslation('errors');
   const getErrorText = useErrorText(namespace);
-  const { errors, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
 
   function showError(error: unknown): void {
     const { code, field } = toApiError(error);
@@ -38,5 +40,11 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     }
   }
 
-  return { submitForm, isSubmitting, errorText: errors.root?.message };
+  const errorText = errors.root?.message;
+  return {
+    submitForm,
+    isSubmitting,
+    errorText,
+    sheetProps: { onSubmit: submitForm, isSubmitting, isDirty, error: errorText },
+  };
 }

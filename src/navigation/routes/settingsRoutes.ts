@@ -1,3 +1,7 @@
-export const settingsTabScreen = (): null => null;
+import { AuditLogScreen } from '../../screens/settings/audit/AuditLogScreen';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+import { TeamScreen } from '../../screens/settings/team/TeamScreen';
 
-export const settingsRoutes = {};
+export const settingsTabScreen = SettingsScreen;
+
+export const settingsRoutes = { Team: TeamScreen, AuditLog: AuditLogScreen };

@@ -65,8 +65,13 @@ export const sessionSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    const { listSites, updateSite } = generatedApi.endpoints;
+    const { getCurrentUser, listSites, updateSite } = generatedApi.endpoints;
     builder
+      .addMatcher(getCurrentUser.matchFulfilled, (state, { payload }) => {
+        if (payload.id === state.user?.id) {
+          state.user = payload;
+        }
+      })
       .addMatcher(listSites.matchFulfilled, (state, { payload }) => {
         state.site = payload.items.find(site => site.id === state.site?.id) ?? state.site;
       })

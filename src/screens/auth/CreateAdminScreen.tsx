@@ -2,9 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/buttons/Button';
@@ -24,11 +23,8 @@ import {
 } from '../../redux/api/generatedApi';
 import { startSession } from '../../redux/sessionThunks';
 import { registrationSchema } from '../../services/auth/accountSchemas';
-import {
-  EMAIL_FIELD_PROPS,
-  NEW_PASSWORD_FIELD_PROPS,
-  NEXT_FIELD_PROPS,
-} from '../../components/inputs/fieldProps';
+import { NEXT_FIELD_PROPS } from '../../components/inputs/fieldProps';
+import { AccountFields } from './AccountFields';
 
 interface RegistrationFormProps {
   email: string;
@@ -66,33 +62,13 @@ function RegistrationForm({ email, requiresSetupCode }: RegistrationFormProps): 
           onSubmitEditing={() => form.setFocus('name')}
         />
       )}
-      <FormTextField
-        {...NEXT_FIELD_PROPS}
-        control={form.control}
-        name="name"
-        label={t('fields.name')}
-        icon={User}
-        autoComplete="name"
-        autoCapitalize="words"
-        onSubmitEditing={() => form.setFocus('email')}
-      />
-      <FormTextField
-        {...EMAIL_FIELD_PROPS}
-        {...NEXT_FIELD_PROPS}
-        control={form.control}
-        name="email"
-        label={t('fields.email')}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        {...NEW_PASSWORD_FIELD_PROPS}
-        control={form.control}
-        name="password"
-        label={t('fields.password')}
-        hint={t('fields.passwordHint')}
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
+      <FormProvider {...form}>
+        <AccountFields
+          nameLabel={t('fields.name')}
+          passwordHint={t('fields.passwordHint')}
+          onSubmit={submitForm}
+        />
+      </FormProvider>
       {errorText !== undefined && <Banner message={errorText} />}
       <Button label={t('createAdmin.submit')} isLoading={isSubmitting} onPress={submitForm} />
     </ScrollColumn>

@@ -20,6 +20,17 @@ export const newAccountSchema = z.object({
   password: newPasswordSchema,
 });
 
+export type NewAccount = z.infer<typeof newAccountSchema>;
+
+export const roleSchema = z.enum(['receptionist', 'admin']);
+
+export const newUserSchema = newAccountSchema.extend({ role: roleSchema });
+
+export const passwordChangeSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+
 export const registrationSchema = newAccountSchema.extend({ setupCode: z.string() });
 
 export const credentialsSchema = z.object({ email: emailSchema, password: currentPasswordSchema });

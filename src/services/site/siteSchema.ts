@@ -29,3 +29,11 @@ export function suggestCodePrefix(siteName: string): string {
     .replace(/[^A-Z]/g, '')
     .slice(0, 3);
 }
+
+export const agreementSchema = z.object({
+  agreementText: z
+    .string()
+    .trim()
+    .min(1, 'settings:validation.agreementRequired')
+    .max(10_000, 'settings:validation.agreementTooLong'),
+});

@@ -1,0 +1,15 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeApi } from '../../dev/fakeApi/createFakeApi';
+import { addSettingsRoutes } from '../../dev/fakeApi/settingsRoutes';
+import type { UserRole } from '../../src/redux/api/generatedApi';
+import { renderApp } from './renderApp';
+
+export async function renderSettings(role: UserRole = 'admin') {
+  const api = createFakeApi();
+  const rows = addSettingsRoutes(api);
+  const app = await renderApp({ api, role });
+  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await screen.findByText('This device');
+  return { ...app, rows, site: api.accounts.sites[0] };
+}
