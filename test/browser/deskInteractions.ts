@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+import { fillField, pressButton } from './interactions';
+
+export async function enterPassport(page: Page, idLast4 = '7K2Q') {
+  await page.getByRole('combobox', { name: 'ID type' }).selectOption('passport');
+  await fillField(page, 'Last 4 characters of the ID', idLast4);
+}
+
+export function getHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+export async function sendInvitation(desk: Page, visitorName: string, address: string) {
+  await pressButton(desk, 'Invite');
+  await fillField(desk, "Visitor's name", visitorName);
+  await fillField(desk, 'E-mail', address);
+  await pressButton(desk, 'Host');
+  await pressButton(desk.getByRole('dialog'), /Amara Okafor/);
+  await pressButton(desk, 'Send invitation');
+}
