@@ -57,7 +57,7 @@ function splitByDate(clips: Clip[], frameCount: number): Split {
       split.strangerProbes.push(...ownClips.flatMap(listProbes));
       continue;
     }
-    const vectors = ownClips[0].frames.flatMap(frame => (frame ? [frame.vector] : []));
+    const vectors = listProbes(ownClips[0]).filter(vector => vector !== null);
     const templates = [0, 0.5, 1].map(
       fraction => vectors[Math.floor(fraction * (vectors.length - 1))],
     );

@@ -1,5 +1,6 @@
 import type { SystemClock } from '../../device/Device';
 import type { Storage } from '../../device/storage';
+import { tryWrite } from '../sync/recordStore';
 
 /** The suffix is the format version. */
 const STORE_ID = 'liveness-failures-v1';
@@ -36,12 +37,15 @@ export function createChallengeMemory(storage: Storage, clock: SystemClock): Cha
     isChallengeRequired,
     recordPassiveFailure(employeeId) {
       const expiredIds = store.getAllKeys().filter(id => !isChallengeRequired(id));
-      expiredIds.forEach(id => store.remove(id));
       const failure: FailureTime = {
         epochMs: clock.getEpochMs(),
         monotonicMs: clock.getMonotonicMs(),
       };
-      store.set(employeeId, JSON.stringify(failure));
+      // With full storage the challenge still runs, and the punch then reports that it is not saved.
+      tryWrite(() => {
+        expiredIds.forEach(id => store.remove(id));
+        store.set(employeeId, JSON.stringify(failure));
+      });
     },
   };
 }

@@ -1,13 +1,14 @@
 import { checkFrontalPose, type FaceHint, type Guidance } from './captureQuality';
 import { measureYaw } from './faceGeometry';
-import { isSamePerson } from './faceMatcher';
+import { isOnePerson } from './faceMatcher';
+import { PROBE_FRAME_COUNT } from './faceProbe';
 import {
   createFaceSession,
   INITIAL_GUIDANCE,
   type FaceSession,
   type FaceSessionOptions,
 } from './faceSession';
-import type { FaceVector } from './faceVector';
+import { averageVectors, type FaceVector } from './faceVector';
 import { captureSteadyFace } from './steadyCapture';
 
 /** The person chooses the first side, so the guidance holds for mirrored frames too. */
@@ -50,17 +51,16 @@ export function createEnrolmentSession(options: FaceSessionOptions): FaceSession
       let captures: EnrolmentCapture[] = [];
       for (const pose of ENROLMENT_POSES) {
         const { results, lastSample } = await captureSteadyFace(source, {
-          sampleCount: 1,
+          sampleCount: PROBE_FRAME_COUNT,
           checkPose: yaw => checkNextPose(yaw, captures),
           analyseSample: options.engine.embedFace,
           onGuidance: guidance => setState({ phase: 'capturing', pose, captures, ...guidance }),
         });
-        const [vector] = results;
-        if (!captures.every(capture => isSamePerson(capture.vector, vector))) {
+        if (!isOnePerson([...captures.map(capture => capture.vector), ...results])) {
           return { phase: 'differentPeople' };
         }
         const yaw = measureYaw(lastSample.face.landmarks);
-        captures = [...captures, { vector, jpeg: lastSample.jpeg, yaw }];
+        captures = [...captures, { vector: averageVectors(results), jpeg: lastSample.jpeg, yaw }];
       }
       return { phase: 'completed', captures };
     },

@@ -68,3 +68,9 @@ export function matchFace(
 export function isSamePerson(first: FaceVector, second: FaceVector): boolean {
   return computeSimilarity(first, second) >= SAME_PERSON_SIMILARITY;
 }
+
+export function isOnePerson(vectors: FaceVector[]): boolean {
+  return vectors.every((vector, index) =>
+    vectors.slice(0, index).every(earlierVector => isSamePerson(earlierVector, vector)),
+  );
+}

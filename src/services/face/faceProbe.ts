@@ -1,8 +1,8 @@
 import type { FaceEngine, FaceImage } from './faceEngine';
-import { isSamePerson } from './faceMatcher';
+import { isOnePerson } from './faceMatcher';
 import { averageVectors, type FaceVector } from './faceVector';
 
-/** The number of frames of the steady second that make one probe. */
+/** The number of frames of the steady second that make one probe or one template. */
 export const PROBE_FRAME_COUNT = 3;
 const MIN_LIVENESS_SCORE = 0.5;
 
@@ -27,11 +27,10 @@ export async function analyseFrame(engine: FaceEngine, frame: FaceImage): Promis
 
 /** Every frame must be live and of one person, so a live face cannot vouch for a print. */
 export function combineFrames(frames: FrameAnalysis[]): FaceProbe {
+  const vectors = frames.map(frame => frame.vector);
   return {
-    vector: averageVectors(frames.map(frame => frame.vector)),
-    isLive: frames.every(
-      frame =>
-        frame.livenessScore >= MIN_LIVENESS_SCORE && isSamePerson(frame.vector, frames[0].vector),
-    ),
+    vector: averageVectors(vectors),
+    isLive:
+      frames.every(frame => frame.livenessScore >= MIN_LIVENESS_SCORE) && isOnePerson(vectors),
   };
 }

@@ -94,6 +94,17 @@ describe('head-turn challenge', () => {
     expect(await showScene(STRANGER, 300)).toMatchObject({ phase: 'challenge' });
   });
 
+  test('starts when the storage is full', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const store = createMemoryStorage().openStore('full');
+    jest.spyOn(store, 'set').mockImplementation(() => {
+      throw new Error('no space left');
+    });
+    const { showScene } = await startChallenge({ openStore: () => store });
+
+    expect(await showScene(PRINT)).toMatchObject({ phase: 'challenge' });
+  });
+
   test('a turn and a return pass, with a snapshot', async () => {
     const { showScene } = await startChallenge();
 
