@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { ScrollColumn } from '../../components/layout/ScrollColumn';
 import { StackScreen } from '../../components/layout/StackScreen';
+import { Text } from '../../components/text/Text';
 import { useTerminalState } from '../../hooks/terminal/useTerminalState';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -40,7 +41,10 @@ export function KioskStart({ isAutomatic, onPairAgain }: KioskStartProps): React
       title={t('start.title')}
       // The stored token or server address may no longer be valid.
       footer={
-        syncError && <Button variant="outline" label={t('start.pairAgain')} onPress={onPairAgain} />
+        syncError &&
+        !isAutomatic && (
+          <Button variant="outline" label={t('start.pairAgain')} onPress={onPairAgain} />
+        )
       }
     >
       <ScrollColumn>
@@ -51,7 +55,9 @@ export function KioskStart({ isAutomatic, onPairAgain }: KioskStartProps): React
             message={t('pairing.signOutNotice')}
           >
             <Button label={t('start.submit')} onPress={() => dispatch(startKiosk())} />
-            <Banner tone="neutral" message={t('pairing.exitHint')} />
+            <Text variant="caption" color="textMuted" align="center">
+              {t('pairing.exitHint')}
+            </Text>
           </EmptyState>
         ) : (
           <EmptyState
@@ -64,6 +70,7 @@ export function KioskStart({ isAutomatic, onPairAgain }: KioskStartProps): React
               <Banner
                 tone="warning"
                 message={t('firstSync.paused')}
+                detail={t('firstSync.pausedDetail')}
                 action={{ label: t('common:actions.retry'), onPress: terminal.syncNow }}
               />
             )}

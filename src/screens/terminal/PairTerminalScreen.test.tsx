@@ -5,6 +5,7 @@ import { createFakeApi } from '../../../dev/fakeApi/createFakeApi';
 import { FakeApiError } from '../../../dev/fakeApi/fakeRouter';
 import { addKioskRoutes, FAKE_KIOSK_EMPLOYEE } from '../../../dev/fakeApi/kioskRoutes';
 import { addTerminalRoutes, FAKE_TERMINAL } from '../../../dev/fakeApi/terminalRoutes';
+import { fillField, pressButton } from '../../../test/app/interactions';
 import { renderApp } from '../../../test/app/renderApp';
 import { pairTestDevice } from '../../../test/terminal/pairTestDevice';
 import { createTestDevice } from '../../../test/app/testDevice';
@@ -30,10 +31,10 @@ async function submitPairing({
   pin = '135790',
   repeatedPin = '135790',
 } = {}) {
-  fireEvent.changeText(await screen.findByLabelText('Terminal name'), label);
-  fireEvent.changeText(screen.getByLabelText('Admin PIN'), pin);
-  fireEvent.changeText(screen.getByLabelText('Repeat the PIN'), repeatedPin);
-  fireEvent.press(screen.getByRole('button', { name: 'Pair this tablet' }));
+  await fillField('Terminal name', label);
+  await fillField('Admin PIN', pin);
+  await fillField('Repeat the PIN', repeatedPin);
+  await pressButton('Pair this tablet');
 }
 
 /** Returns a tablet of Harbour Office with one unsent punch, whose admin selected another site. */
@@ -99,7 +100,7 @@ test('the kiosk waits for an interrupted first sync', async () => {
   await screen.findByText(/download was interrupted/);
 
   addKioskRoutes(api);
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('Employee clock')).toBeOnTheScreen();
 });
@@ -110,7 +111,7 @@ test('a paired tablet starts the kiosk without pairing again', async () => {
   await pairTestDevice(api, device);
   await openPairing(api, device);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Start the kiosk' }));
+  await pressButton('Start the kiosk');
 
   expect(await screen.findByText('Employee clock')).toBeOnTheScreen();
   expect(api.listRequests('POST /terminals')).toEqual([]);
@@ -124,7 +125,7 @@ test('a tablet whose token the server does not know can be paired again', async 
   await renderApp({ api, device, role: 'admin' });
 
   fireEvent.press(await screen.findByText('Kiosk'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Pair again' }));
+  await pressButton('Pair again');
 
   expect(await screen.findByRole('button', { name: 'Pair this tablet' })).toBeOnTheScreen();
 });

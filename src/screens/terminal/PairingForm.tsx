@@ -1,9 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/buttons/Button';
+import { IconText } from '../../components/display/IconText';
 import { Banner } from '../../components/feedback/Banner';
 import { NEXT_FIELD_PROPS } from '../../components/inputs/fieldProps';
 import { ScrollColumn } from '../../components/layout/ScrollColumn';
@@ -72,11 +75,13 @@ export function PairingForm({ onPaired }: { onPaired: () => void }): ReactElemen
           <LabelField {...NEXT_FIELD_PROPS} onSubmitEditing={() => form.setFocus('adminPin')} />
           <AdminPinFields onSubmit={submitForm} />
         </FormProvider>
-        <Banner
-          tone="neutral"
-          message={t('pairing.signOutNotice')}
-          detail={t('pairing.exitHint')}
+        <IconText
+          icon={LogOut}
+          variant="caption"
+          color="textMuted"
+          text={t('pairing.signOutNotice')}
         />
+        <IconText icon={Pointer} variant="caption" color="textMuted" text={t('pairing.exitHint')} />
       </ScrollColumn>
       {discardSheet}
     </StackScreen>

@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
-import { useCurrentSite } from '../../hooks/useSession';
+import { useCurrentSite, useCurrentUser } from '../../hooks/useSession';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { LIVE_QUERY_OPTIONS } from '../../redux/api/baseApi';
 import { useListLaggingTerminalsQuery } from '../../redux/api/generatedApi';
@@ -13,6 +14,8 @@ const MAX_DETAIL_COUNT = 3;
 /** Warns that figures may be incomplete. Renders nothing while every terminal is up to date. */
 export function TerminalLagBanner(): ReactElement | null {
   const { t } = useTranslation('terminal');
+  const navigation = useNavigation();
+  const isAdmin = useCurrentUser().role === 'admin';
   const site = useCurrentSite();
   const { formatDateTime } = useTimeFormat(site.timeZone);
   const { currentData } = useListLaggingTerminalsQuery({ siteId: site.id }, LIVE_QUERY_OPTIONS);
@@ -31,6 +34,11 @@ export function TerminalLagBanner(): ReactElement | null {
       icon={CloudOff}
       message={t('lag.title', { count: terminals.length })}
       detail={terminals.length <= MAX_DETAIL_COUNT ? details.join('\n') : undefined}
+      action={
+        isAdmin
+          ? { label: t('lag.details'), onPress: () => navigation.navigate('Terminals') }
+          : undefined
+      }
     />
   );
 }

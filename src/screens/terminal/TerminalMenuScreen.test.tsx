@@ -7,6 +7,7 @@ import {
   FAKE_ADMIN_PIN,
   FAKE_KIOSK_EMPLOYEE,
 } from '../../../dev/fakeApi/kioskRoutes';
+import { pressButton } from '../../../test/app/interactions';
 import { renderApp } from '../../../test/app/renderApp';
 import { storeAppState } from '../../../test/app/storedState';
 import { createTestDevice, TEST_SERVER_URL } from '../../../test/app/testDevice';
@@ -25,11 +26,11 @@ async function openMenu(error: FakeApiError) {
   service.recordPunch({ employeeId: FAKE_KIOSK_EMPLOYEE.id, method: 'pin' });
   api.failRoute('POST /punches/batch', error);
   storeAppState(device.storage, { serverUrl: TEST_SERVER_URL, isKioskActive: true });
-  await renderApp({ api, device });
+  await renderApp({ api, device, size: 'tablet' });
 
   fireEvent(await screen.findByLabelText('Administrator access'), 'longPress');
   for (const digit of FAKE_ADMIN_PIN) {
-    fireEvent.press(await screen.findByRole('button', { name: digit }));
+    await pressButton(digit);
   }
   await screen.findByText('Terminal menu');
   return { api, device };
@@ -56,7 +57,7 @@ test('a retry sends the failed punch', async () => {
   const { api } = await openMenu(REFUSAL);
   const { punches } = addKioskRoutes(api);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('No unsent items')).toBeOnTheScreen();
   expect(punches).toHaveLength(1);
@@ -65,10 +66,10 @@ test('a retry sends the failed punch', async () => {
 test('a failed punch is discarded only after a confirmation', async () => {
   await openMenu(REFUSAL);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await pressButton('Discard');
   expect(await screen.findByText(/won't count towards their hours/)).toBeOnTheScreen();
   expect(screen.queryByText('No unsent items')).toBeNull();
-  fireEvent.press(screen.getByRole('button', { name: 'Discard permanently' }));
+  await pressButton('Discard permanently');
 
   expect(await screen.findByText('No unsent items')).toBeOnTheScreen();
 });

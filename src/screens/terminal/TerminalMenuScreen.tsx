@@ -52,7 +52,8 @@ function TerminalOverview(): ReactElement {
 
 export function TerminalMenuScreen(): ReactElement {
   const { t } = useTranslation('terminal');
-  const { isWide } = useLayoutSize();
+  const { isWide, isLandscape } = useLayoutSize();
+  const hasTwoPanes = isWide && isLandscape;
   const label = useTerminalValue('label');
   const returnHome = useReturnHome();
   const { remainingSeconds, resetTimer } = useIdleTimeout(returnHome);
@@ -62,13 +63,13 @@ export function TerminalMenuScreen(): ReactElement {
   return (
     <View style={styles.screen} onTouchStart={resetTimer}>
       <StackScreen
-        width={isWide ? 'wide' : 'column'}
+        width={hasTwoPanes ? 'wide' : 'column'}
         eyebrow={label ?? undefined}
         title={t('menu.title')}
-        footer={!isWide && kioskButton}
+        footer={!hasTwoPanes && kioskButton}
         onBack={returnHome}
       >
-        {isWide ? (
+        {hasTwoPanes ? (
           <TwoPanes
             list={
               <ScrollColumn>

@@ -119,11 +119,14 @@ export function UnsentItemList({ header, onDiscard }: UnsentItemListProps): Reac
         ) : undefined
       }
       emptyState={
-        <EmptyState
-          icon={Inbox}
-          title={t('unsent.emptyTitle')}
-          message={t('unsent.emptyMessage')}
-        />
+        // The status card in the header already says that nothing is waiting.
+        header ? undefined : (
+          <EmptyState
+            icon={Inbox}
+            title={t('unsent.emptyTitle')}
+            message={t('unsent.emptyMessage')}
+          />
+        )
       }
       onRefresh={terminal.syncNow}
     />
