@@ -6,7 +6,7 @@ from pathlib import Path
 
 from app.core.runtime import Runtime
 from app.core.settings import Settings
-from harness.processes import ServiceProcess, create_api_process, create_worker_process
+from harness.processes import ServiceProcess, create_api_process, start_worker
 from harness.site_driver import SiteDriver
 from harness.smtp_server import SmtpServer
 
@@ -37,7 +37,7 @@ def start_deployment(settings: Settings, log_directory: Path) -> Iterator[Deploy
     )
     with ExitStack() as stack:
         smtp_server = stack.enter_context(SmtpServer(settings.smtp_port))
-        worker = stack.enter_context(create_worker_process(settings, log_directory))
+        worker = stack.enter_context(start_worker(settings, log_directory))
         api_processes = [
             stack.enter_context(create_api_process(settings, log_directory))
             for _ in range(API_PROCESS_COUNT)

@@ -4,13 +4,15 @@ import socket
 import subprocess
 import sys
 import time
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable, Iterator, Mapping, Sequence
+from contextlib import contextmanager
 from pathlib import Path
 from typing import Self
 from uuid import uuid4
 
 import httpx2
 from pydantic import SecretStr
+from redis import Redis
 
 from app.core.settings import Settings
 from harness.databases import REDIS_URL, SERVER_DIRECTORY
@@ -39,7 +41,7 @@ def is_port_open(port: int) -> bool:
 
 
 def create_settings(database_url: str, directory: Path, redis_url: str = REDIS_URL) -> Settings:
-    """Return settings that share no state with another server and ignore the environment."""
+    """Return settings that share no state with another server."""
     return Settings(
         database_url=database_url,
         redis_url=redis_url,
@@ -138,9 +140,13 @@ def create_api_process(settings: Settings, log_directory: Path) -> ServiceProces
     )
 
 
-def create_worker_process(settings: Settings, log_directory: Path) -> ServiceProcess:
-    return ServiceProcess(
-        [sys.executable, "-m", "celery", "-A", "app.worker", "worker", "--beat"],
-        log_directory / "worker.log",
-        environment=build_environment(settings),
-    )
+@contextmanager
+def start_worker(settings: Settings, log_directory: Path) -> Iterator[ServiceProcess]:
+    """Run a Celery worker for the duration of the block, then delete its Redis keys."""
+    command = [sys.executable, "-m", "celery", "-A", "app.worker", "worker", "--beat"]
+    log_path = log_directory / "worker.log"
+    with ServiceProcess(command, log_path, environment=build_environment(settings)) as worker:
+        yield worker
+    with Redis.from_url(settings.redis_url) as redis:
+        for key in redis.scan_iter(f"{settings.redis_namespace}:*"):
+            redis.delete(key)

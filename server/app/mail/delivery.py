@@ -15,6 +15,8 @@ logger = logging.getLogger(__name__)
 SMTP_TIMEOUT_SECONDS = 10
 RETRY_DELAY_STEP = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(minutes=5)
+# After these, the server can still accept other messages.
+SINGLE_MESSAGE_ERRORS = (aiosmtplib.SMTPRecipientsRefused, aiosmtplib.SMTPDataError)
 
 
 def delete_expired_mail(session: Session, now: datetime) -> None:
@@ -22,7 +24,7 @@ def delete_expired_mail(session: Session, now: datetime) -> None:
 
 
 def deliver_next_mail(session: Session, settings: Settings, now: datetime) -> bool:
-    """Attempt the e-mail that has been due longest, and return whether one was sent.
+    """Attempt the e-mail that has been due longest, and return whether to attempt another.
 
     The row lock keeps other workers from sending it too.
     """
@@ -43,7 +45,7 @@ def deliver_next_mail(session: Session, settings: Settings, now: datetime) -> bo
         logger.warning("Attempt %d of mail %s failed: %r", mail.attempt_count, mail.id, error)
         if _is_recipient_rejected(error):
             session.delete(mail)
-        return False
+        return isinstance(error, SINGLE_MESSAGE_ERRORS)
     session.delete(mail)
     return True
 

@@ -7,7 +7,9 @@ from app.core.body_limit import MEBIBYTE
 from app.core.errors import InvalidInputError, PayloadTooLargeError
 
 MAX_PHOTO_BYTES = 5 * MEBIBYTE
-MAX_PIXEL_COUNT = 16_000_000
+# A JPEG is decoded at a reduced scale, but a PNG must be held in memory at full size.
+MAX_JPEG_PIXELS = 16_000_000
+MAX_PNG_PIXELS = 4_000_000
 MAX_STORED_SIZE = (1280, 1280)
 ACCEPTED_FORMATS = ("JPEG", "PNG")
 
@@ -20,7 +22,7 @@ def sanitise_image(upload: BinaryIO) -> bytes:
     try:
         image = _decode_image(content)
     except Image.DecompressionBombError as error:
-        detail = f"file exceeds {MAX_PIXEL_COUNT} pixels"
+        detail = f"file exceeds {MAX_JPEG_PIXELS} pixels (JPEG) or {MAX_PNG_PIXELS} pixels (PNG)"
         raise PayloadTooLargeError("photoTooLarge", detail, "file") from error
     except (OSError, SyntaxError, ValueError) as error:
         detail = "file is not a complete JPEG or PNG image"
@@ -35,7 +37,8 @@ def sanitise_image(upload: BinaryIO) -> bytes:
 def _decode_image(content: bytes) -> Image.Image:
     # `open` reads only the header, so the pixel limit applies before any allocation.
     with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
-        if image.width * image.height > MAX_PIXEL_COUNT:
+        max_pixels = MAX_PNG_PIXELS if image.format == "PNG" else MAX_JPEG_PIXELS
+        if image.width * image.height > max_pixels:
             raise Image.DecompressionBombError(image.size)
         image.thumbnail(MAX_STORED_SIZE)
         return ImageOps.exif_transpose(image).convert("RGB")

@@ -12,7 +12,7 @@ from app.photos.images import sanitise_image
 router = APIRouter(prefix="/photos", tags=["photos"])
 
 JPEG_CONTENT = {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}
-# A decoded image takes up to 64 MB.
+# Bounds the memory that decoded images occupy.
 DECODING_LIMIT = limit_concurrency(2)
 
 

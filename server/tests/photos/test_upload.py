@@ -93,8 +93,12 @@ def test_invalid_image_is_refused(terminal_client, content):
 
 @pytest.mark.parametrize(
     "content",
-    [create_jpeg().ljust(MAX_PHOTO_BYTES + 1), encode_image("PNG", (4001, 4000), "1")],
-    ids=["bytes", "pixels"],
+    [
+        create_jpeg().ljust(MAX_PHOTO_BYTES + 1),
+        encode_image("JPEG", (4001, 4000), "L"),
+        encode_image("PNG", (2001, 2000), "1"),
+    ],
+    ids=["bytes", "jpeg pixels", "png pixels"],
 )
 def test_oversized_image_is_refused(terminal_client, content):
     assert get_refusal(upload_photo(terminal_client, content)) == (413, "photoTooLarge", "file")
