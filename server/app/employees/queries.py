@@ -9,6 +9,7 @@ from sqlalchemy import (
     ColumnElement,
     Row,
     Select,
+    Text,
     Uuid,
     and_,
     func,
@@ -39,6 +40,14 @@ def build_employee_filter(site_id: UUID, search: str = "") -> ColumnElement[bool
     )
 
 
+def load_clocked_in_filter(session: Session, site: Site, now: datetime) -> ColumnElement[bool]:
+    """Pair the day's punches once, for a filter that the counts and the rows can share."""
+    clocked_in_ids = func.array(select_clocked_in_employee_ids(site, now).scalar_subquery())
+    # The array stays text, because converting thousands of UUIDs costs more than the query.
+    array_text = session.scalar(select(clocked_in_ids.cast(Text)))
+    return col(Employee.id).in_(select(func.unnest(literal(array_text).cast(ARRAY(Uuid())))))
+
+
 def list_employees(
     session: Session,
     site: Site,
@@ -54,11 +63,7 @@ def list_employees(
     has_no_face = (
         stored_model_id.is_distinct_from(model_id) if model_id else stored_model_id.is_(None)
     )
-    # Read once, because the counts, the filter and the rows would each pair the day's punches.
-    clocked_in_ids = session.connection().scalars(select_clocked_in_employee_ids(site, now)).all()
-    is_clocked_in = col(Employee.id).in_(
-        select(func.unnest(literal(clocked_in_ids, ARRAY(Uuid()))))
-    )
+    is_clocked_in = load_clocked_in_filter(session, site, now)
     conditions: dict[EmployeeFilter, ColumnElement[bool]] = {
         EmployeeFilter.ALL: true(),
         EmployeeFilter.CLOCKED_IN: is_clocked_in,

@@ -15,9 +15,9 @@ def create_similar_vector(similarity, scale=1):
     return components.tobytes()
 
 
-def enrol_employee(factory, site, similarity, **overrides):
+def enrol_employee(factory, site, similarity, scale=3, **overrides):
     employee = factory.create_employee(site, has_templates=True, **overrides)
-    vector = create_similar_vector(similarity, scale=3)
+    vector = create_similar_vector(similarity, scale)
     factory.save_row(
         FaceTemplate(employee_id=employee.id, vector=vector, captured_at=employee.created_at)
     )
@@ -43,6 +43,14 @@ def test_best_match_wins_across_batches(admin_client, factory, site, monkeypatch
     employees = [enrol_employee(factory, site, similarity) for similarity in (0.9, 0.92, 0.91)]
 
     assert find_matching_name(admin_client, site) == employees[1].name
+
+
+@pytest.mark.parametrize("scale", [3e38, 1e-30])
+def test_extreme_vector_hides_no_match(admin_client, factory, site, scale):
+    enrol_employee(factory, site, 0.5, scale)
+    employee = enrol_employee(factory, site, 0.95)
+
+    assert find_matching_name(admin_client, site) == employee.name
 
 
 def test_inactive_employee_matches(admin_client, factory, site):
