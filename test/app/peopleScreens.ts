@@ -24,7 +24,7 @@ export function toggleSwitch(name: string) {
 export async function openNewEmployee(employees: EmployeeListItem[] = []) {
   const app = await renderPeople(employees);
   await pressButton('Add');
-  await userEvent.paste(await screen.findByLabelText('Full name'), 'Ben Larsen');
+  await fillField('Full name', 'Ben Larsen');
   await fillField('Employee number', '0107');
   await fillField('PIN', '4821');
   return app;

@@ -12,6 +12,8 @@ import {
 } from '../../../../test/app/peopleScreens';
 import type { EmployeeCreate } from '../../../redux/api/generatedApi';
 
+jest.useFakeTimers({ advanceTimers: true });
+
 async function saveAsPinOnly() {
   await toggleSwitch('PIN only');
   await toggleConsent();
