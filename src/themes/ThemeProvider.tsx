@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
+import type { Language } from '../i18n/languages';
 import { useLanguage } from '../i18n/useLanguage';
 import { THEMES } from './theme';
 import type { Theme, ThemeName } from './theme';
@@ -9,6 +10,16 @@ import { BENGALI_FONTS, FONTS } from './tokens';
 const ThemeContext = createContext(THEMES.dark);
 const FontsContext = createContext(FONTS);
 
+interface FontsProviderProps {
+  language: Language;
+  children: ReactNode;
+}
+
+/** Selects the fonts that cover the script of `language`. */
+export function FontsProvider({ language, children }: FontsProviderProps): ReactElement {
+  return <FontsContext value={language === 'bn' ? BENGALI_FONTS : FONTS}>{children}</FontsContext>;
+}
+
 interface ThemeProviderProps {
   themeName: ThemeName;
   children: ReactNode;
@@ -16,10 +27,9 @@ interface ThemeProviderProps {
 
 /** Requires an `I18nextProvider` ancestor, because the language selects the fonts. */
 export function ThemeProvider({ themeName, children }: ThemeProviderProps): ReactElement {
-  const fonts = useLanguage() === 'bn' ? BENGALI_FONTS : FONTS;
   return (
     <ThemeContext value={THEMES[themeName]}>
-      <FontsContext value={fonts}>{children}</FontsContext>
+      <FontsProvider language={useLanguage()}>{children}</FontsProvider>
     </ThemeContext>
   );
 }

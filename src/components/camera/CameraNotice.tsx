@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
+import { useLayoutSize } from '../../themes/useLayoutSize';
 import { Button } from '../buttons/Button';
 import { EmptyState } from '../feedback/EmptyState';
 
@@ -25,8 +26,15 @@ export function CameraNotice({
   children,
 }: CameraNoticeProps): ReactElement {
   const { t } = useTranslation('camera');
+  const { isTablet } = useLayoutSize();
   return (
-    <EmptyState icon={CameraOff} tone="warning" title={t(`notice.${status}`)} message={message}>
+    <EmptyState
+      icon={CameraOff}
+      tone="warning"
+      isLarge={isKiosk && isTablet}
+      title={t(`notice.${status}`)}
+      message={message}
+    >
       {children}
       {status === 'broken' && (
         <Button

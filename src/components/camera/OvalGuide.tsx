@@ -12,6 +12,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { ColorName } from '../../themes/colors';
 import { useTheme } from '../../themes/ThemeProvider';
+import { useLayoutSize } from '../../themes/useLayoutSize';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -19,6 +20,7 @@ const VIEW_WIDTH = 400;
 const VIEW_HEIGHT = 500;
 const ASPECT_RATIO = VIEW_WIDTH / VIEW_HEIGHT;
 const MIN_HEIGHT = 220;
+const MAX_HEIGHTS = { phone: 440, tablet: 700 };
 const RING_WIDTH = 8;
 /** The perimeter of `RING_PATH`, an ellipse with the semi-axes 195 and 245. */
 const RING_LENGTH = 1387;
@@ -53,6 +55,7 @@ export function OvalGuide({
   children,
 }: OvalGuideProps): ReactElement {
   const { colors } = useTheme();
+  const maxHeight = useLayoutSize().isTablet ? MAX_HEIGHTS.tablet : MAX_HEIGHTS.phone;
   const [height, setHeight] = useState(MIN_HEIGHT);
   const fraction = useSharedValue(0);
 
@@ -71,7 +74,7 @@ export function OvalGuide({
   }
 
   return (
-    <View style={styles.bounds} onLayout={fitOval}>
+    <View style={[styles.bounds, { maxHeight }]} onLayout={fitOval}>
       <View style={[styles.oval, { height, width: height * ASPECT_RATIO }]}>
         <View style={styles.preview}>{children}</View>
         <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -102,7 +105,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_HEIGHT,
-    maxHeight: 640,
   },
   oval: { position: 'absolute' },
   preview: { position: 'absolute', inset: 6, overflow: 'hidden' },

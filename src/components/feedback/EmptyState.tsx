@@ -14,6 +14,8 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   tone?: Tone;
+  /** Sizes the text for reading at arm's length. */
+  isLarge?: boolean;
   /** Buttons for the next step. */
   children?: ReactNode;
 }
@@ -23,6 +25,7 @@ export function EmptyState({
   title,
   message,
   tone = 'success',
+  isLarge = false,
   children,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
@@ -34,11 +37,11 @@ export function EmptyState({
         <View style={[styles.circle, styles.innerCircle, { backgroundColor: colors[text] }]} />
         <Icon icon={icon} size={48} color={text} />
       </View>
-      <Text role="heading" variant="heading" weight="medium" align="center">
+      <Text role="heading" variant={isLarge ? 'title' : 'heading'} weight="medium" align="center">
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="textMuted" align="center">
+        <Text variant={isLarge ? 'lead' : 'body'} color="textMuted" align="center">
           {message}
         </Text>
       )}
@@ -54,7 +57,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
     width: '100%',
-    maxWidth: 400,
+    maxWidth: 440,
     padding: 16,
   },
   illustration: {

@@ -6,15 +6,20 @@ import { View } from 'react-native';
 import { IconText } from '../display/IconText';
 import { useAnnouncement } from './useAnnouncement';
 
-/** `error` is translated text or, from a validation schema, a translation key with its namespace. */
-export function ErrorText({ error }: { error: string | undefined }): ReactElement | null {
+interface ErrorTextProps {
+  /** Translated text or, from a validation schema, a translation key with its namespace. */
+  error: string | undefined;
+  variant?: 'label' | 'bodyStrong';
+}
+
+export function ErrorText({ error, variant = 'label' }: ErrorTextProps): ReactElement | null {
   const { t, i18n } = useTranslation();
   const isTranslationKey = error !== undefined && Boolean(i18n.exists(error));
   const text = isTranslationKey ? t(error, { defaultValue: error }) : error;
   useAnnouncement(text);
   return text ? (
     <View accessible role="alert">
-      <IconText icon={CircleAlert} text={text} variant="label" color="danger" />
+      <IconText icon={CircleAlert} text={text} variant={variant} color="danger" />
     </View>
   ) : null;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
 import type { Language } from '../../i18n/languages';
 import { useLanguage } from '../../i18n/useLanguage';
+import { FontsProvider } from '../../themes/ThemeProvider';
 import { OptionRow } from '../inputs/OptionRow';
 import { RowGroup } from '../lists/RowGroup';
 import { Sheet } from './Sheet';
@@ -26,12 +27,13 @@ export function LanguageSheet({ onSelect, onClose, size }: LanguageSheetProps): 
     <Sheet title={t('language')} size={size} onClose={onClose}>
       <RowGroup>
         {LANGUAGES.map(language => (
-          <OptionRow
-            key={language}
-            label={LANGUAGE_NAMES[language]}
-            isSelected={language === currentLanguage}
-            onPress={() => selectLanguage(language)}
-          />
+          <FontsProvider key={language} language={language}>
+            <OptionRow
+              label={LANGUAGE_NAMES[language]}
+              isSelected={language === currentLanguage}
+              onPress={() => selectLanguage(language)}
+            />
+          </FontsProvider>
         ))}
       </RowGroup>
     </Sheet>

@@ -65,7 +65,7 @@ export function FaceRecognition({
         return {
           hint: 'holdStill',
           progress: 1,
-          ringColor: 'warning',
+          ringColor: 'warningFill',
           instruction: {
             title: t(`face.${state.reason}`),
             message: t('face.remainingTries', { count: MAX_TRY_COUNT - state.failedTryCount }),

@@ -23,7 +23,7 @@ export function SyncNotice(): ReactElement | null {
           <View>
             <SectionHeader
               title={t('sync.firstSync')}
-              action={<Text color="textMuted">{`${Math.floor(progress * 100)}%`}</Text>}
+              action={<Text color="textMuted">{`${Math.round(progress * 100)}%`}</Text>}
             />
             <Text variant="caption" color={isOffline ? 'warning' : 'textMuted'}>
               {t(isOffline ? 'sync.firstSyncPaused' : 'sync.firstSyncMessage')}

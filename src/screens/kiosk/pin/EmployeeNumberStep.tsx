@@ -43,7 +43,7 @@ export function EmployeeNumberStep({
     />
   ) : (
     <View style={styles.number}>
-      <Text variant="display" align="center">
+      <Text variant="display" color="primaryText" align="center">
         {value}
       </Text>
     </View>
@@ -92,6 +92,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxWidth: '100%',
     minHeight: 64,
     borderBottomWidth: 2,
-    borderBottomColor: colors.primary,
+    borderBottomColor: colors.border,
   },
 }));

@@ -28,11 +28,17 @@ export function KeypadLayout({
   return (
     <ScrollColumn contentStyle={!isTablet && styles.phoneContent}>
       <View style={[styles.layout, isLandscape && styles.landscapeLayout]}>
-        <View style={[styles.column, styles.prompt, !isTablet && styles.phonePrompt]}>
+        <View
+          style={[
+            styles.column,
+            styles.prompt,
+            isTablet ? styles.tabletPrompt : styles.phonePrompt,
+          ]}
+        >
           <KioskHeading title={title} message={message} />
           <View style={styles.entry}>{entry}</View>
           <View style={styles.error}>
-            <ErrorText error={error} />
+            <ErrorText error={error} variant={isTablet ? 'bodyStrong' : 'label'} />
           </View>
         </View>
         <View style={styles.column}>{children}</View>
@@ -42,11 +48,12 @@ export function KeypadLayout({
 }
 
 const styles = StyleSheet.create({
-  phoneContent: { paddingBottom: 12 },
+  phoneContent: { paddingBottom: 16 },
   layout: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12 },
   landscapeLayout: { flexDirection: 'row', justifyContent: 'space-evenly' },
   column: { flexShrink: 1, gap: 12, width: '100%', maxWidth: 420 },
   prompt: { justifyContent: 'center', gap: 8 },
+  tabletPrompt: { minHeight: 260, gap: 16 },
   phonePrompt: { flexGrow: 1 },
   entry: { justifyContent: 'center', minHeight: 64 },
   // The space is reserved, so that the keys do not move when an error appears.

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RingedCircle } from '../../../components/display/RingedCircle';
 import { SplitSummary } from '../../../components/display/SplitSummary';
@@ -17,6 +17,7 @@ import { useKioskSite } from '../../../hooks/terminal/useTerminalState';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import type { RecordedPunch } from '../../../services/punch/recordPunch';
 import { getSiteDate } from '../../../services/time/formatTime';
+import { createThemedStyles } from '../../../themes/createThemedStyles';
 import { RADII } from '../../../themes/tokens';
 import { useLayoutSize } from '../../../themes/useLayoutSize';
 import { ReturnCountdown } from './ReturnCountdown';
@@ -25,6 +26,7 @@ const CONFIRMATION_MS = 3000;
 /** Beyond this age, a weekday alone would be ambiguous. */
 const MAX_WEEKDAY_AGE_MS = 6 * 86_400_000;
 const SUMMARY_ITEM_WIDTH = 320;
+const LONG_NAME_LENGTH = 24;
 
 /** `time` is HH:mm. */
 function getDayPeriod(time: string): 'morning' | 'afternoon' | 'evening' {
@@ -36,6 +38,7 @@ function getDayPeriod(time: string): 'morning' | 'afternoon' | 'evening' {
 
 export function PunchConfirmation({ punch }: { punch: RecordedPunch }): ReactElement {
   const { t } = useTranslation('kiosk');
+  const styles = useStyles();
   const { timeZone } = useKioskSite();
   const { formatTime, formatDateTime, formatDuration } = useTimeFormat(timeZone);
   const { isTablet } = useLayoutSize();
@@ -44,6 +47,7 @@ export function PunchConfirmation({ punch }: { punch: RecordedPunch }): ReactEle
   const color = isClockIn ? 'primary' : 'text';
   const kind = t(`result.${punch.kind}`);
   const time = formatTime(at);
+  const nameFontSize = (isTablet ? 60 : 32) * (employeeName.length > LONG_NAME_LENGTH ? 0.7 : 1);
   useAnnouncement(t('result.announcement', { employeeName, kind, time }));
 
   function formatEarlierTime(instant: string): string {
@@ -86,8 +90,7 @@ export function PunchConfirmation({ punch }: { punch: RecordedPunch }): ReactEle
             role="heading"
             variant="title"
             align="center"
-            numberOfLines={3}
-            style={isTablet && styles.tabletName}
+            style={{ fontSize: nameFontSize, lineHeight: nameFontSize * 1.36 }}
           >
             {employeeName}
           </Text>
@@ -101,9 +104,14 @@ export function PunchConfirmation({ punch }: { punch: RecordedPunch }): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   content: { alignItems: 'center', gap: 28 },
   greeting: { alignSelf: 'stretch' },
-  tabletName: { fontSize: 60, lineHeight: 82 },
-  summary: { maxWidth: '100%', paddingVertical: 20, borderRadius: RADII.sheet },
-});
+  summary: {
+    maxWidth: '100%',
+    paddingVertical: 20,
+    borderWidth: 1,
+    borderRadius: RADII.sheet,
+    borderColor: colors.border,
+  },
+}));

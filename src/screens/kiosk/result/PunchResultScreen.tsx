@@ -37,7 +37,7 @@ export function PunchResultScreen({
           title={t('result.alreadyClocked', { time: formatSiteTime(result.at, timeZone) })}
           message={t('result.alreadyClockedMessage', { employeeName: result.employeeName })}
         >
-          <ReturnCountdown durationMs={ALREADY_CLOCKED_MS} color="warning" />
+          <ReturnCountdown durationMs={ALREADY_CLOCKED_MS} color="warningFill" />
         </KioskMessage>
       </KioskScreen>
     );
@@ -52,7 +52,7 @@ export function PunchResultScreen({
       >
         <Button
           size="kiosk"
-          variant="secondary"
+          variant="outline"
           label={t('common:actions.close')}
           onPress={returnHome}
         />
