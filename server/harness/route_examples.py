@@ -17,6 +17,12 @@ from harness.site_driver import (
 )
 
 ID_LAST4 = "7K2Q"
+TERMINAL_STATUS = {
+    "appVersion": "1.0",
+    "pendingCount": 0,
+    "failedCount": 0,
+    "hasUnsentRecords": False,
+}
 
 
 @dataclass(frozen=True)
@@ -91,9 +97,7 @@ EXAMPLES: dict[str, Callable[[SiteDriver], Example]] = {
     "POST /terminals": lambda site: Example(body=site.build_terminal()),
     "GET /terminals": build_site_query,
     "GET /terminals/lagging": build_site_query,
-    "POST /terminals/status": lambda _: Example(
-        body={"appVersion": "1.0", "pendingCount": 0, "failedCount": 0, "hasUnsentRecords": False}
-    ),
+    "POST /terminals/status": lambda _: Example(body=TERMINAL_STATUS),
     "PATCH /terminals/{id}": lambda site: Example(
         site.pair_terminal()["terminal"]["id"], body={"label": "Side door"}
     ),

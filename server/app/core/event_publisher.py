@@ -2,7 +2,7 @@ import logging
 import time
 from concurrent.futures import ThreadPoolExecutor
 from threading import Lock
-from typing import NamedTuple, TypedDict
+from typing import NamedTuple, NotRequired, TypedDict
 
 import socketio
 
@@ -17,6 +17,7 @@ MIN_FLUSH_INTERVAL_SECONDS = 0.05
 class EventPayload(TypedDict):
     siteId: str
     ids: list[str]
+    punches: NotRequired[list[dict[str, str]]]
 
 
 class EventKey(NamedTuple):
@@ -27,6 +28,15 @@ class EventKey(NamedTuple):
 
 def get_event_channel(settings: Settings) -> str:
     return f"{settings.redis_namespace}:events"
+
+
+def merge_payloads(payloads: list[EventPayload]) -> EventPayload:
+    merged: EventPayload = {"siteId": payloads[0]["siteId"], "ids": []}
+    for payload in payloads:
+        merged["ids"] += payload["ids"]
+        if "punches" in payload:
+            merged.setdefault("punches", []).extend(payload["punches"])
+    return merged
 
 
 class EventPublisher:
@@ -46,22 +56,22 @@ class EventPublisher:
         )
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="event-publisher")
         self._lock = Lock()
-        self._pending_ids: dict[EventKey, list[str]] = {}
+        self._pending_payloads: dict[EventKey, list[EventPayload]] = {}
 
     def emit_event(self, name: str, payload: EventPayload, rooms: list[str]) -> None:
         key = EventKey(name, payload["siteId"], tuple(rooms))
         with self._lock:
-            if not self._pending_ids:
+            if not self._pending_payloads:
                 self._executor.submit(self._flush_events)
-            self._pending_ids.setdefault(key, []).extend(payload["ids"])
+            self._pending_payloads.setdefault(key, []).append(payload)
 
     def close(self) -> None:
         self._executor.shutdown()
 
     def _flush_events(self) -> None:
         with self._lock:
-            pending_ids, self._pending_ids = self._pending_ids, {}
-        for key, ids in pending_ids.items():
+            pending_payloads, self._pending_payloads = self._pending_payloads, {}
+        for key, payloads in pending_payloads.items():
             # The manager logs and drops what it cannot publish. Clients also poll.
-            self._manager.emit(key.name, {"siteId": key.site_id, "ids": ids}, to=key.rooms)
+            self._manager.emit(key.name, merge_payloads(payloads), to=key.rooms)
         time.sleep(MIN_FLUSH_INTERVAL_SECONDS)

@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from enum import StrEnum
 from uuid import UUID
 
@@ -27,14 +27,23 @@ EVENTS_HIDDEN_FROM_RECEPTIONISTS = {EventName.PUNCH_CREATED, EventName.PUNCH_UPD
 
 
 def publish_event(
-    session: Session, site_id: UUID, name: EventName, ids: Iterable[UUID] = ()
+    session: Session,
+    site_id: UUID,
+    name: EventName,
+    ids: Iterable[UUID] = (),
+    punches: Sequence[dict[str, str]] = (),
 ) -> None:
-    """Send `{siteId, ids}` to the site's terminals and staff once `session` has committed."""
+    """Send `{siteId, ids}` to the site's terminals and staff once `session` has committed.
+
+    New `punches` travel in the event, because every terminal would otherwise refetch each one.
+    """
     organisation_id = session.get_one(Site, site_id).organisation_id
     rooms = [get_terminal_room(site_id), get_staff_room(organisation_id, UserRole.ADMIN)]
     if name not in EVENTS_HIDDEN_FROM_RECEPTIONISTS:
         rooms.append(get_staff_room(organisation_id, UserRole.RECEPTIONIST))
     payload: EventPayload = {"siteId": str(site_id), "ids": [str(row_id) for row_id in ids]}
+    if punches:
+        payload["punches"] = list(punches)
     run_after_commit(
         session, lambda runtime: runtime.event_publisher.emit_event(name, payload, rooms)
     )

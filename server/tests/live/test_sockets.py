@@ -44,16 +44,18 @@ def test_each_caller_receives_only_its_own_events(
         assert set(socket.event_names) == expected_events | {SENTINEL_EVENT}
 
 
-def test_burst_of_events_is_merged_without_losing_ids(connect_caller, runtime, admin, site):
+def test_burst_of_events_is_merged_without_loss(connect_caller, runtime, admin, site):
     socket = connect_caller(admin)
     punch_ids = {str(uuid4()) for _ in range(100)}
 
     with runtime.open_transaction() as session:
         for punch_id in punch_ids:
-            publish_event(session, site.id, EventName.PUNCH_CREATED, [punch_id])
+            publish_event(session, site.id, EventName.PUNCH_CREATED, [punch_id], [{"id": punch_id}])
 
     wait_until(lambda: socket.arrival_times_by_id.keys() == punch_ids)
     assert len(socket.events) < len(punch_ids)
+    for event in socket.events:
+        assert [punch["id"] for punch in event.payload["punches"]] == event.payload["ids"]
 
 
 def test_event_carries_only_ids(connect_caller, terminal, admin_client, site):
