@@ -7,11 +7,10 @@ import { RADII, TOUCH_TARGET } from '../../themes/tokens';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../display/Icon';
 import { ErrorText } from '../feedback/ErrorText';
-import { Text } from '../text/Text';
+import { ControlLabel } from './ControlLabel';
+import type { ControlLabelProps } from './ControlLabel';
 
-interface CheckboxProps {
-  label: string;
-  description?: string;
+interface CheckboxProps extends ControlLabelProps {
   value: boolean;
   onChange: (isChecked: boolean) => void;
   size?: keyof typeof TOUCH_TARGET;
@@ -40,14 +39,7 @@ export function Checkbox({
         <View style={[styles.box, Boolean(error) && styles.invalidBox, value && styles.checkedBox]}>
           {value && <Icon icon={Check} color="onPrimary" />}
         </View>
-        <View style={styles.texts}>
-          <Text variant="bodyStrong">{label}</Text>
-          {description !== undefined && (
-            <Text variant="caption" color="textMuted">
-              {description}
-            </Text>
-          )}
-        </View>
+        <ControlLabel label={label} description={description} />
       </Touchable>
       <ErrorText error={error} />
     </View>
@@ -67,5 +59,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   invalidBox: { borderColor: colors.danger },
   checkedBox: { borderColor: colors.primary, backgroundColor: colors.primary },
-  texts: { flex: 1 },
 }));

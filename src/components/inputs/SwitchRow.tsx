@@ -7,13 +7,12 @@ import { RADII } from '../../themes/tokens';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../display/Icon';
 import type { IconSource } from '../display/Icon';
-import { Text } from '../text/Text';
+import { ControlLabel } from './ControlLabel';
+import type { ControlLabelProps } from './ControlLabel';
 
 const THUMB_TRAVEL = 20;
 
-interface SwitchRowProps {
-  label: string;
-  description?: string;
+interface SwitchRowProps extends ControlLabelProps {
   icon?: IconSource;
   value: boolean;
   onChange: (isOn: boolean) => void;
@@ -44,14 +43,7 @@ export function SwitchRow({
       style={styles.row}
     >
       {icon && <Icon icon={icon} color="textMuted" />}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{label}</Text>
-        {description !== undefined && (
-          <Text variant="caption" color="textMuted">
-            {description}
-          </Text>
-        )}
-      </View>
+      <ControlLabel label={label} description={description} />
       <View style={[styles.track, value && styles.activeTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
@@ -68,7 +60,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 16,
     paddingVertical: 12,
   },
-  texts: { flex: 1 },
   track: { width: 52, padding: 4, borderRadius: RADII.full, backgroundColor: colors.switchTrack },
   activeTrack: { backgroundColor: colors.primary },
   thumb: { width: 24, height: 24, borderRadius: RADII.full, backgroundColor: colors.switchThumb },
