@@ -50,14 +50,14 @@ def _build_word_filter(session: Session, site_id: UUID, words: list[str]) -> Col
     candidates = session.exec(
         select(Employee.id, Employee.name).where(Employee.site_id == site_id, has_any_word)
     )
-    host_names = {host_id: build_search_text(name) for host_id, name in candidates}
+    host_names = [(host_id, build_search_text(name)) for host_id, name in candidates]
     word_filters = []
-    for word in words:
-        host_ids = [host_id for host_id, name in host_names.items() if word in name]
-        # A subquery is hashed once; `= ANY(array)` may scan the array for every visit.
-        host_id_rows = select(func.unnest(literal(host_ids, ARRAY(Uuid()))))
-        word_filters.append(
-            build_search_filter(col(Visit.search_text), word)
-            | col(Visit.host_employee_id).in_(host_id_rows)
-        )
+    # The longest word rejects the most rows, so it is tested first.
+    for word in sorted(set(words), key=len, reverse=True):
+        word_filter = build_search_filter(col(Visit.search_text), word)
+        if host_ids := [host_id for host_id, name in host_names if word in name]:
+            # A subquery is hashed once; `= ANY(array)` may scan the array for every visit.
+            host_id_rows = select(func.unnest(literal(host_ids, ARRAY(Uuid()))))
+            word_filter |= col(Visit.host_employee_id).in_(host_id_rows)
+        word_filters.append(word_filter)
     return and_(*word_filters)
