@@ -5,11 +5,11 @@ import type { RealtimeEventName } from '../../src/services/realtime/connectRealt
 
 export interface FakeSockets extends Pick<Transport, 'openSocket'> {
   /** Delivers the event to every open socket. */
-  emitEvent(eventName: RealtimeEventName): void;
+  emitEvent(eventName: RealtimeEventName, payload?: unknown): void;
 }
 
 export function createFakeSockets(): FakeSockets {
-  const listeners = new Map<object, (eventName: RealtimeEventName) => void>();
+  const listeners = new Map<object, (eventName: RealtimeEventName, payload?: unknown) => void>();
   return {
     openSocket() {
       const socket = { active: true } as Socket;
@@ -25,6 +25,6 @@ export function createFakeSockets(): FakeSockets {
       };
       return socket;
     },
-    emitEvent: eventName => listeners.forEach(listener => listener(eventName)),
+    emitEvent: (eventName, payload) => listeners.forEach(listener => listener(eventName, payload)),
   };
 }

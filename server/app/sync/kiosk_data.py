@@ -1,9 +1,8 @@
-from collections import defaultdict
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, and_, select, true, union
+from sqlalchemy import Select, and_, bindparam, func, select, union
 from sqlmodel import Session, col
 
 from app.employees.models import Employee
@@ -13,7 +12,7 @@ from app.punches.models import IS_COUNTED, Punch, PunchKind
 from app.sites.models import Site
 from app.sites.service import build_site_response
 from app.sync.page_reader import PageReader
-from app.sync.schemas import KioskDataPage, KioskEmployee, KioskTerminal, RecentPunch
+from app.sync.schemas import KioskDataPage, KioskEmployee, KioskTerminal
 from app.terminals.models import Terminal
 from app.visits.kiosk import build_kiosk_visit, select_kiosk_visits
 from app.visits.models import Visit
@@ -31,38 +30,36 @@ RECENT_INVITATION_PERIOD = timedelta(hours=26)
 IS_ACTIVE_EMPLOYEE = and_(col(Employee.active), col(Employee.deleted_at).is_(None))
 
 
-def _list_recent_punches(
-    session: Session, employee_ids: list[UUID], now: datetime
-) -> dict[UUID, list[RecentPunch]]:
-    punches_by_employee_id: dict[UUID, list[RecentPunch]] = defaultdict(list)
-    if not employee_ids:
-        return punches_by_employee_id
-    counted_punches = select(
-        col(Punch.employee_id), col(Punch.id), col(Punch.kind), col(Punch.at)
-    ).where(IS_COUNTED)
-    last_clock_out = (
-        counted_punches.where(
-            col(Punch.employee_id) == Employee.id, col(Punch.kind) == PunchKind.OUT
-        )
+def _select_kiosk_employees() -> Select[*tuple[Any, ...]]:
+    """Each row has the employee's punches as JSON. Takes the parameter `period_start`."""
+    counted_punches = (
+        select(col(Punch.id), col(Punch.kind), col(Punch.at))
+        .where(col(Punch.employee_id) == Employee.id, IS_COUNTED)
+        .correlate(Employee)
+    )
+    punches = union(
+        counted_punches.where(col(Punch.at) >= bindparam("period_start")),
+        counted_punches.where(col(Punch.kind) == PunchKind.OUT)
         .order_by(col(Punch.at).desc())
-        .limit(1)
-        .lateral()
+        .limit(1),
+    ).subquery()
+    punches_json = func.json_agg(punches.table_valued()).aggregate_order_by(punches.c.at)
+    return select(
+        col(Employee.id),
+        col(Employee.number),
+        col(Employee.name),
+        col(Employee.department),
+        col(Employee.pin_hash),
+        col(Employee.has_overnight_shifts),
+        select(func.coalesce(punches_json, func.json_build_array())).label("recent_punches"),
     )
-    statement: CompoundSelect[*tuple[Any, ...]] = union(
-        counted_punches.where(
-            col(Punch.employee_id).in_(employee_ids), col(Punch.at) >= now - RECENT_PUNCH_PERIOD
-        ),
-        select(last_clock_out)
-        .join_from(Employee, last_clock_out, true())
-        .where(col(Employee.id).in_(employee_ids)),
-    )
-    for employee_id, punch_id, kind, at in session.connection().execute(statement.order_by("at")):
-        punches_by_employee_id[employee_id].append(RecentPunch(id=punch_id, kind=kind, at=at))
-    return punches_by_employee_id
+
+
+KIOSK_EMPLOYEES = _select_kiosk_employees()
 
 
 def _read_employees(
-    session: Session, reader: PageReader, site: Site, now: datetime
+    reader: PageReader, site: Site, now: datetime
 ) -> tuple[list[KioskEmployee], list[UUID]]:
     changed_ids = union(
         select(col(Employee.id))
@@ -74,14 +71,7 @@ def _read_employees(
             col(Punch.site_id) == site.id, reader.build_change_filter(col(Punch.change_txid))
         ),
     )
-    statement = select(
-        col(Employee.id),
-        col(Employee.number),
-        col(Employee.name),
-        col(Employee.department),
-        col(Employee.pin_hash),
-        col(Employee.has_overnight_shifts),
-    )
+    statement = KIOSK_EMPLOYEES.params(period_start=now - RECENT_PUNCH_PERIOD)
     rows, removed_ids = reader.read_collection(
         "employees",
         statement.where(col(Employee.site_id) == site.id),
@@ -89,16 +79,14 @@ def _read_employees(
         is_changed=col(Employee.id).in_(changed_ids),
         limit=EMPLOYEE_PAGE_SIZE,
     )
-    punches = _list_recent_punches(session, [row.id for row in rows], now)
-    employees = [KioskEmployee(**row._asdict(), recent_punches=punches[row.id]) for row in rows]
-    return employees, removed_ids
+    return [KioskEmployee.model_validate(row._asdict()) for row in rows], removed_ids
 
 
 def read_kiosk_data_page(
     session: Session, site: Site, terminal: Terminal, cursor: str | None, now: datetime
 ) -> KioskDataPage:
     reader = PageReader(session, cursor)
-    employees, removed_employee_ids = _read_employees(session, reader, site, now)
+    employees, removed_employee_ids = _read_employees(reader, site, now)
     visit_rows, closed_visit_ids = reader.read_collection(
         "visits",
         select_kiosk_visits().where(col(Visit.site_id) == site.id),

@@ -40,8 +40,11 @@ class PageReader:
         is_current: ColumnElement[bool],
         is_changed: ColumnElement[bool],
         limit: int,
-    ) -> tuple[list[Row[Any]], list[UUID]]:
-        """Return the next rows to store and ids to remove. `statement` needs a column `id`."""
+    ) -> tuple[list[Row[*tuple[Any, ...]]], list[UUID]]:
+        """Return the next rows to store and ids to remove.
+
+        `statement` needs a column `id`. Each row gets `is_current` as its last column.
+        """
         statement = statement.where(is_changed if self._cursor.since else is_current)
         id_column = statement.selected_columns.id
         if self._full_sync_count is not None:
@@ -54,8 +57,7 @@ class PageReader:
         self._has_more |= len(rows) > limit
         if rows := rows[:limit]:
             self._cursor.last_ids[name] = rows[-1].id
-        current_rows = [row for row in rows if row.is_current]
-        return current_rows, [row.id for row in rows if not row.is_current]
+        return [row for row in rows if row[-1]], [row.id for row in rows if not row[-1]]
 
     def finish_page(self) -> DeltaPage:
         cursor = self._cursor

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentAdminOrTerminal, CurrentTerminal
-from app.core.dependencies import CurrentTime, DatabaseSession
+from app.core.dependencies import CurrentTime, DatabaseSession, limit_concurrency
 from app.core.pagination import CursorQuery
 from app.sites.access import get_site
 from app.sync.kiosk_data import read_kiosk_data_page
@@ -21,7 +21,8 @@ def list_templates(
     return read_template_page(session, get_site(session, caller, id), cursor)
 
 
-@router.get("/kiosk-data")
+# One event makes all of a site's terminals refresh at once, which must not delay their punches.
+@router.get("/kiosk-data", dependencies=[limit_concurrency(1)])
 def get_kiosk_data(
     id: UUID,
     terminal: CurrentTerminal,

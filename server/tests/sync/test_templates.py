@@ -16,7 +16,8 @@ def employee(factory, site):
 
 
 def test_the_stored_vectors_are_sent(template_feed, employee, factory):
-    vectors = sorted(encode_face_vector(row.vector) for row in factory.list_rows(FaceTemplate))
+    rows = sorted(factory.list_rows(FaceTemplate), key=lambda row: row.id)
+    vectors = [encode_face_vector(row.vector) for row in rows]
 
     assert template_feed.read_round("items") == [
         {"employeeId": str(employee.id), "modelId": MODEL_ID, "templates": vectors}

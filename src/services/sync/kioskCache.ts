@@ -4,6 +4,7 @@ import type {
   KioskEmployee,
   KioskInvitation,
   KioskVisit,
+  RecentPunch,
 } from '../../redux/api/generatedApi';
 import { createDeltaFeed, type DeltaFeed } from './deltaFeed';
 import { createRecordStore, type RecordStore } from './recordStore';
@@ -17,6 +18,8 @@ export interface KioskCache {
   invitations: RecordStore<KioskInvitation>;
   feed: DeltaFeed<KioskDataPage>;
 }
+
+export type EmployeePunch = RecentPunch & { employeeId: string };
 
 function applyChanges<T extends { id: string }>(
   store: RecordStore<T>,
@@ -43,6 +46,17 @@ export function createKioskCache(store: KeyValueStore): KioskCache {
   });
 
   return { employees, openVisits, invitations, feed };
+}
+
+/** Keeps punches that the server has stored in the histories until a page includes them. */
+export function addRecentPunches({ employees }: KioskCache, punches: EmployeePunch[]): void {
+  for (const { employeeId, id, kind, at } of punches) {
+    const employee = employees.get(employeeId);
+    if (employee && !employee.recentPunches.some(punch => punch.id === id)) {
+      const recentPunches = [...employee.recentPunches, { id, kind, at }];
+      employees.set(employeeId, { ...employee, recentPunches });
+    }
+  }
 }
 
 /** The passing of time changes no row on the server, so no page reports these records. */

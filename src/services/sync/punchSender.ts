@@ -1,4 +1,5 @@
 import type { PunchBatchResponse } from '../../redux/api/generatedApi';
+import { addRecentPunches } from './kioskCache';
 import type { QueueItemOf } from './queueItem';
 import type { SenderContext } from './senderContext';
 import { assertAcknowledged, getRefusalCode } from './terminalClient';
@@ -6,21 +7,6 @@ import { assertAcknowledged, getRefusalCode } from './terminalClient';
 export const MAX_BATCH_SIZE = 500;
 
 type PunchItem = QueueItemOf<'punch'>;
-
-/** Keeps sent punches in their employees' histories until the next refresh includes them. */
-function cacheSentPunches({ cache }: SenderContext, items: PunchItem[]): void {
-  for (const employeeId of new Set(items.map(item => item.punch.employeeId))) {
-    const employee = cache.employees.get(employeeId);
-    if (employee) {
-      const cachedIds = new Set(employee.recentPunches.map(punch => punch.id));
-      const sentPunches = items
-        .filter(({ punch }) => punch.employeeId === employeeId && !cachedIds.has(punch.id))
-        .map(({ punch }) => ({ id: punch.id, kind: punch.kind, at: punch.at }));
-      const recentPunches = [...employee.recentPunches, ...sentPunches];
-      cache.employees.set(employeeId, { ...employee, recentPunches });
-    }
-  }
-}
 
 async function sendBatch(context: SenderContext, items: PunchItem[]): Promise<void> {
   let response: PunchBatchResponse;
@@ -44,7 +30,10 @@ async function sendBatch(context: SenderContext, items: PunchItem[]): Promise<vo
       storedItems.push(item);
     }
   });
-  cacheSentPunches(context, storedItems);
+  addRecentPunches(
+    context.cache,
+    storedItems.map(item => item.punch),
+  );
   storedItems.forEach(item => context.queue.removeItem(item.id));
 }
 

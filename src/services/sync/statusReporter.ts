@@ -1,6 +1,5 @@
 import type { TerminalStatusReport, TerminalStatusReceipt } from '../../redux/api/generatedApi';
-import type { Pairing, TerminalDevice, TerminalStores } from '../terminal/terminalStores';
-import type { SendRequest } from './terminalClient';
+import type { SessionContext } from './sessionContext';
 
 /** An unchanged status is repeated at most this often. */
 const MIN_REPEAT_INTERVAL_MS = 30_000;
@@ -8,10 +7,12 @@ const MIN_REPEAT_INTERVAL_MS = 30_000;
 /** Reports the queue's counts, and corrects the clock from the response. */
 export type ReportStatus = (hasBacklog: boolean) => Promise<void>;
 
-export function createStatusReporter(
-  { device, stores, pairing }: { device: TerminalDevice; stores: TerminalStores; pairing: Pairing },
-  sendRequest: SendRequest,
-): ReportStatus {
+export function createStatusReporter({
+  device,
+  stores,
+  pairing,
+  sendRequest,
+}: SessionContext): ReportStatus {
   let lastReportJson = '';
   let lastSentAtMs = 0;
 
@@ -25,7 +26,8 @@ export function createStatusReporter(
       failedCount,
       hasUnsentRecords: hasBacklog || failedRecordCount > 0,
     };
-    const reportJson = JSON.stringify(report);
+    // In a rush the pending count changes constantly, so it waits for the next regular report.
+    const reportJson = JSON.stringify({ ...report, pendingCount: null });
     const sentAtMs = device.clock.getMonotonicMs();
     if (reportJson === lastReportJson && sentAtMs - lastSentAtMs < MIN_REPEAT_INTERVAL_MS) {
       return;

@@ -1,10 +1,21 @@
 import { FakeApiError } from '../../../dev/fakeApi/fakeRouter';
 import { FAKE_KIOSK_EMPLOYEE } from '../../../dev/fakeApi/kioskRoutes';
 import { createScriptedTemplates } from '../../../dev/standIns/camera/scriptedFaces';
-import { flushSync, MINUTE_MS, startTerminal } from '../../../test/terminal/terminalHarness';
+import {
+  flushSync,
+  MINUTE_MS,
+  START_TIME,
+  startTerminal,
+} from '../../../test/terminal/terminalHarness';
+import type { KioskDataPage } from '../../redux/api/generatedApi';
 import { decodeFaceVector, MODEL_ID } from '../face/faceVector';
 
 const TEMPLATES_ROUTE = 'GET /sites/:id/templates';
+const KIOSK_DATA_ROUTE = 'GET /sites/:id/kiosk-data';
+const PUNCH_EVENT = {
+  ids: ['punch-1'],
+  punches: [{ id: 'punch-1', employeeId: FAKE_KIOSK_EMPLOYEE.id, kind: 'in', at: START_TIME }],
+};
 const UNAVAILABLE = new FakeApiError(503, 'serviceUnavailable');
 const ENROLLED = {
   employeeId: FAKE_KIOSK_EMPLOYEE.id,
@@ -82,4 +93,55 @@ test('an interrupted full sync keeps its progress and resumes after a restart', 
 
   expect(terminal.service.getState().firstSyncProgress).toBeCloseTo(0.4);
   expect(terminal.api.listRequests(TEMPLATES_ROUTE).at(-1)?.query).toEqual({ cursor: 'page-2' });
+});
+
+function fetchKioskPage({ api, service }: Terminal) {
+  return service.sendRequest<KioskDataPage>({
+    url: `/sites/${api.accounts.sites[0].id}/kiosk-data`,
+  });
+}
+
+test.each([
+  ['punch:created', PUNCH_EVENT, 0],
+  ['punch:created', { ids: ['added-by-admin'] }, 1],
+  ['terminal:updated', { ids: ['terminal-2'] }, 0],
+  ['terminal:updated', { ids: ['terminal-1'] }, 1],
+] as const)('%s with %j causes %i refreshes', async (eventName, payload, refreshCount) => {
+  const { api } = await startTerminal();
+  const initialCount = api.listRequests(KIOSK_DATA_ROUTE).length;
+
+  api.emitEvent(eventName, payload);
+  await flushSync();
+
+  expect(api.listRequests(KIOSK_DATA_ROUTE)).toHaveLength(initialCount + refreshCount);
+});
+
+test('a punch that arrives by socket is not overwritten by an older page', async () => {
+  const terminal = await startTerminal();
+  const olderPage = await fetchKioskPage(terminal);
+  terminal.api.setRoute(KIOSK_DATA_ROUTE, () => {
+    terminal.api.emitEvent('punch:created', PUNCH_EVENT);
+    return olderPage;
+  });
+
+  terminal.service.syncNow();
+  await flushSync();
+
+  expect(terminal.recordPunch()).toMatchObject({ status: 'alreadyClocked' });
+});
+
+test('an event during a round of several pages starts another round after it', async () => {
+  const terminal = await startTerminal();
+  const page = await fetchKioskPage(terminal);
+  const getPage = jest.fn(() => page);
+  getPage.mockImplementationOnce(() => {
+    terminal.api.emitEvent('visit:created');
+    return { ...page, hasMore: true };
+  });
+  terminal.api.setRoute(KIOSK_DATA_ROUTE, getPage);
+
+  terminal.service.syncNow();
+  await flushSync();
+
+  expect(getPage).toHaveBeenCalledTimes(3);
 });

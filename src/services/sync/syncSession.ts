@@ -1,13 +1,14 @@
 import type { AxiosRequestConfig } from 'axios';
 
+import type { TemplatePage } from '../../redux/api/generatedApi';
 import { type ApiError, toApiError } from '../api/apiError';
 import type { Transport } from '../api/transport';
 import { connectRealtime, type RealtimeEventName } from '../realtime/connectRealtime';
-import type { Pairing, TerminalDevice, TerminalStores } from '../terminal/terminalStores';
-import type { DeltaFeed, DeltaPage } from './deltaFeed';
-import { removeOutdatedRecords } from './kioskCache';
+import { type EmployeePunch, removeOutdatedRecords } from './kioskCache';
+import { createKioskRefresher, REFRESH_INTERVAL_MS } from './kioskRefresher';
 import { sendPendingPunches } from './punchSender';
 import type { SenderContext } from './senderContext';
+import type { SessionContext } from './sessionContext';
 import { createStatusReporter } from './statusReporter';
 import { createSyncLoop, type SyncLoop } from './syncLoop';
 import {
@@ -18,9 +19,12 @@ import {
 } from './terminalClient';
 import { sendPendingVisits } from './visitSender';
 
-/** Also bounds how long a silent server goes unnoticed. */
-export const RECORD_INTERVAL_MS = 60_000;
-export const TEMPLATE_INTERVAL_MS = 15 * 60_000;
+const TEMPLATE_INTERVAL_MS = 15 * 60_000;
+
+interface EventPayload {
+  ids?: string[];
+  punches?: EmployeePunch[];
+}
 
 /** A server event, or `connect` when the socket connects or reconnects. */
 export type TerminalEventName = RealtimeEventName | 'connect';
@@ -51,11 +55,8 @@ export interface SyncSession {
   stop(): void;
 }
 
-interface SyncSessionOptions {
-  device: TerminalDevice;
+interface SyncSessionOptions extends Omit<SessionContext, 'sendRequest'> {
   transport: Transport;
-  stores: TerminalStores;
-  pairing: Pairing;
   onChange(): void;
   onEvent(eventName: TerminalEventName): void;
   onRevoked(): void;
@@ -82,7 +83,8 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
   const abortController = new AbortController();
   const { signal } = abortController;
   const sendRequest = createTerminalClient({ ...pairing, transport, signal, onRevoked });
-  const reportStatus = createStatusReporter(options, sendRequest);
+  const reportStatus = createStatusReporter({ ...options, sendRequest });
+  const refresher = createKioskRefresher({ ...options, sendRequest });
   let activity = INITIAL_ACTIVITY;
 
   function updateActivity(changes: Partial<SyncActivity>): void {
@@ -99,23 +101,15 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
     return { siteId, queue, cache, sendRequest: sendItemRequest };
   }
 
-  async function pullFeed<Page extends DeltaPage>(
-    path: string,
-    feed: DeltaFeed<Page>,
-  ): Promise<Page> {
-    let page: Page;
-    do {
-      const params = { cursor: feed.getPosition().cursor };
-      page = await sendRequest<Page>({ url: `/sites/${siteId}/${path}`, params });
-      feed.applyPage(page);
-      onChange();
-    } while (page.hasMore);
-    return page;
+  async function pullKioskData(): Promise<void> {
+    if (await refresher.pullDuePage()) {
+      recordLoop.requestRun();
+    }
   }
 
-  async function pullKioskData(): Promise<void> {
-    const { site, terminal } = await pullFeed('kiosk-data', cache.feed);
-    stores.savePairing({ ...pairing, site, terminal });
+  function refreshKioskData(): void {
+    refresher.markStale();
+    recordLoop.requestRun();
   }
 
   // Sending and refreshing share a loop, so a page can never predate an acknowledged item.
@@ -146,25 +140,30 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
   }
 
   async function syncTemplates(): Promise<void> {
-    await pullFeed('templates', templates.feed);
+    let page: TemplatePage;
+    do {
+      const params = { cursor: templates.feed.getPosition().cursor };
+      page = await sendRequest({ url: `/sites/${siteId}/templates`, params });
+      templates.feed.applyPage(page);
+      templateLoop.resetBackoff();
+      updateActivity({ templateError: null });
+    } while (page.hasMore);
     // Built now, so that the next employee does not wait for it.
     templates.getIndex();
-    updateActivity({ templateError: null });
   }
 
   async function syncPhotos(): Promise<void> {
-    const previousCounts = queue.getCounts(siteId);
     await photos.sendPendingPhotos(createSenderContext(photoLoop));
-    if (queue.getCounts(siteId) !== previousCounts) {
-      recordLoop.requestRun();
-    }
     await photos.deleteUnqueuedFiles();
   }
 
   const recordLoop = createSyncLoop({
     runTask: syncRecords,
-    intervalMs: RECORD_INTERVAL_MS,
-    onError: error => updateActivity({ isSyncing: false, syncError: toApiError(error) }),
+    intervalMs: REFRESH_INTERVAL_MS,
+    onError(error) {
+      refresher.markStale();
+      updateActivity({ isSyncing: false, syncError: toApiError(error) });
+    },
   });
   const templateLoop = createSyncLoop({
     runTask: syncTemplates,
@@ -175,19 +174,25 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
     runTask: syncPhotos,
     intervalMs: TEMPLATE_INTERVAL_MS,
     // The record loop finds out whether the server is unreachable, or only the upload failed.
-    onError: recordLoop.requestRun,
+    onError: refreshKioskData,
   });
   const loops = [recordLoop, templateLoop, photoLoop];
 
   function syncNow(): void {
+    refresher.markStale();
     loops.forEach(loop => loop.forceRun());
   }
 
-  function handleEvent(eventName: TerminalEventName): void {
+  function handleEvent(eventName: TerminalEventName, payload: unknown = {}): void {
+    const { ids = [], punches } = payload as EventPayload;
+    const isOtherTerminal = eventName === 'terminal:updated' && !ids.includes(pairing.terminal.id);
     if (eventName === 'connect' || eventName === 'employee:updated') {
       syncNow();
-    } else if (eventName !== 'rollCall:updated') {
-      recordLoop.requestRun();
+    } else if (punches?.length === ids.length) {
+      // A refresh by every terminal for every punch would overload the server in a rush.
+      refresher.receivePunches(punches);
+    } else if (eventName !== 'rollCall:updated' && !isOtherTerminal) {
+      refreshKioskData();
     }
     onEvent(eventName);
   }
