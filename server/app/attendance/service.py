@@ -1,7 +1,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, and_, exists, func, select
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlmodel import Session, col
 
 from app.attendance.schemas import (
@@ -23,7 +23,13 @@ from app.punches.employee_rows import (
     select_employee_rows,
 )
 from app.punches.models import Punch, PunchKind, PunchMethod
-from app.punches.pairing import Period, build_period_filter, select_paired_punches, select_shifts
+from app.punches.pairing import (
+    Period,
+    build_membership_filter,
+    build_period_filter,
+    select_paired_punches,
+    select_shifts,
+)
 
 
 def read_summary(session: Session, day: Period) -> AttendanceSummary:
@@ -42,18 +48,19 @@ def read_summary(session: Session, day: Period) -> AttendanceSummary:
         .group_by(punch.employee_id)
         .subquery()
     )
-    is_present = func.coalesce(totals.c.punch_count, 0) > 0
+    expected_ids = select(col(Employee.id)).where(
+        col(Employee.site_id) == day.site.id, build_expected_filter(day)
+    )
+    expected_count = expected_ids.with_only_columns(func.count()).scalar_subquery()
+    is_expected = build_membership_filter(totals.c.employee_id, expected_ids)
+    is_present = totals.c.punch_count > 0
     summed_columns = totals.c["worked_minutes", "punch_count", "face_punch_count"]
-    statement = (
-        select(
-            func.count().filter(is_present).label("present_count"),
-            func.count().filter(~is_present, build_expected_filter(day)).label("absent_count"),
-            func.count().filter(totals.c.is_clocked_in).label("clocked_in_count"),
-            func.count().filter(totals.c.flag_count > 0).label("review_count"),
-            *(func.coalesce(func.sum(column), 0).label(column.name) for column in summed_columns),
-        )
-        .outerjoin_from(Employee, totals, totals.c.employee_id == Employee.id)
-        .where(col(Employee.site_id) == day.site.id)
+    statement = select(
+        func.count().filter(is_present).label("present_count"),
+        (expected_count - func.count().filter(is_present, is_expected)).label("absent_count"),
+        func.count().filter(totals.c.is_clocked_in).label("clocked_in_count"),
+        func.count().filter(totals.c.flag_count > 0).label("review_count"),
+        *(func.coalesce(func.sum(column), 0).label(column.name) for column in summed_columns),
     )
     return AttendanceSummary.model_validate(session.connection().execute(statement).one())
 
@@ -99,16 +106,20 @@ def read_employee_day(session: Session, day: Period, employee: Employee) -> Empl
 
 def _build_status_filter(day: Period, status: AttendanceStatus | None) -> ColumnElement[bool]:
     shift = select_shifts(day).c
-    has_shift = exists().where(shift.employee_id == Employee.id)
+
+    def has_shift(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
+        employee_ids = select(shift.employee_id).where(*conditions)
+        return build_membership_filter(col(Employee.id), employee_ids)
+
     match status:
         case None:
-            return has_shift
+            return has_shift()
         case AttendanceStatus.NEEDS_REVIEW:
-            return has_shift.where(shift.flag.is_not(None))
+            return has_shift(shift.flag.is_not(None))
         case AttendanceStatus.CLOCKED_IN:
-            return has_shift.where(shift.is_open)
+            return has_shift(shift.is_open)
         case AttendanceStatus.ABSENT:
-            return and_(build_expected_filter(day), ~has_shift.where(~shift.has_clock_skew))
+            return and_(build_expected_filter(day), ~has_shift(~shift.has_clock_skew))
 
 
 def _read_employee_days(

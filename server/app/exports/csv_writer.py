@@ -1,6 +1,8 @@
 import csv
 import re
 from collections.abc import Callable, Sequence
+from datetime import date, datetime
+from functools import lru_cache
 from io import TextIOWrapper
 from typing import IO, Any
 
@@ -16,13 +18,8 @@ def escape_formula(text: str) -> str:
     return FORMULA_START.sub("'", text)
 
 
-CELL_FORMATTERS: dict[CellType, Callable[[Any], str]] = {
-    CellType.TEXT: escape_formula,
-    CellType.INTEGER: str,
-    CellType.DECIMAL: "{:.2f}".format,
-    CellType.DATE: str,
-    CellType.DATE_TIME: "{:%Y-%m-%d %H:%M}".format,
-}
+def format_date_time(value: datetime) -> str:
+    return f"{value.date()} {value.time().isoformat('minutes')}"
 
 
 def write_csv(file: IO[bytes], sheets: Sequence[Sheet], rows: SheetRows) -> None:
@@ -34,10 +31,17 @@ def write_csv(file: IO[bytes], sheets: Sequence[Sheet], rows: SheetRows) -> None
     has_sheet_column = len(sheets) > 1
     if has_sheet_column:
         headers.insert(0, SHEET_NAME_HEADER)
+    formatters: dict[CellType, Callable[[Any], str]] = {
+        # Consecutive rows repeat most of their text.
+        CellType.TEXT: lru_cache(escape_formula),
+        CellType.INTEGER: str,
+        CellType.DECIMAL: "{:.2f}".format,
+        CellType.DATE: date.isoformat,
+        CellType.DATE_TIME: format_date_time,
+    }
     layouts = {
         sheet: [
-            (headers.index(column.header), CELL_FORMATTERS[column.cell_type])
-            for column in sheet.columns
+            (headers.index(column.header), formatters[column.cell_type]) for column in sheet.columns
         ]
         for sheet in sheets
     }

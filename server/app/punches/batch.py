@@ -1,12 +1,13 @@
 """Stores the punches that terminals send."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, func, literal, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import class_mapper
 from sqlmodel import Session, col
 
@@ -16,7 +17,7 @@ from app.punches.schemas import PunchRejectionCode, PunchResult, TerminalPunch
 from app.punches.spacing import (
     MIN_PUNCH_INTERVAL,
     LockedEmployee,
-    find_nearby_punch_times,
+    find_nearby_punches,
     lock_employees,
 )
 from app.realtime.events import EventName, publish_event
@@ -38,15 +39,36 @@ class PunchRow(NamedTuple):
     photo_key: UUID | None
 
 
+def _build_insert_statement() -> Insert:
+    # One array for each column gives batches of every size the same short statement.
+    columns = class_mapper(Punch).columns
+    values: dict[str, ColumnElement[Any]] = {
+        name: func.unnest(bindparam(name, type_=ARRAY(columns[name].type, dimensions=1)))
+        for name in PunchRow._fields
+    }
+    for name in ("site_id", "terminal_id", "received_at"):
+        values[name] = bindparam(name, type_=columns[name].type)
+    return (
+        insert(Punch)
+        .from_select(list(values), select(*values.values()))
+        .on_conflict_do_nothing(index_elements=[col(Punch.id)])
+        .execution_options(preserve_rowcount=True)
+    )
+
+
+INSERT_STATEMENT = _build_insert_statement()
+STORED_IDS_STATEMENT = select(col(Punch.id), col(Punch.site_id)).where(
+    col(Punch.id) == any_(bindparam("ids", type_=ARRAY(Uuid())))
+)
+
+
 def store_punch_batch(
     session: Session, terminal: Terminal, punches: Sequence[TerminalPunch], now: datetime
 ) -> list[PunchResult]:
     """Return one result for each of `punches`; a rejected punch does not affect the others."""
     employees = lock_employees(session, terminal.site_id, {punch.employee_id for punch in punches})
     site_ids_by_punch = _find_stored_site_ids(session, punches)
-    times_by_employee = find_nearby_punch_times(
-        session, [(punch.employee_id, punch.at) for punch in punches]
-    )
+    times_by_employee = _find_nearby_times(session, punches)
     rows: list[PunchRow] = []
 
     def process_punch(punch: TerminalPunch) -> PunchResult:
@@ -75,7 +97,7 @@ def store_punch_batch(
     results = {index: process_punch(punches[index]) for index in time_order}
     if rows:
         _insert_rows(session, terminal, rows, now)
-        publish_event(session, terminal.site_id, EventName.PUNCH_CREATED, [row.id for row in rows])
+        _publish_rows(session, terminal.site_id, rows)
     return [results[index] for index in range(len(punches))]
 
 
@@ -84,9 +106,18 @@ def _reject_punch(punch: TerminalPunch, code: PunchRejectionCode) -> PunchResult
 
 
 def _find_stored_site_ids(session: Session, punches: Sequence[TerminalPunch]) -> dict[UUID, UUID]:
-    punch_ids = literal([punch.id for punch in punches], ARRAY(Uuid()))
-    statement = select(col(Punch.id), col(Punch.site_id)).where(col(Punch.id) == any_(punch_ids))
-    return dict(session.connection().execute(statement).all())
+    parameters = {"ids": [punch.id for punch in punches]}
+    return dict(session.connection().execute(STORED_IDS_STATEMENT, parameters).all())
+
+
+def _find_nearby_times(
+    session: Session, punches: Sequence[TerminalPunch]
+) -> defaultdict[UUID, list[datetime]]:
+    employee_ids = [punch.employee_id for punch in punches]
+    times_by_employee = defaultdict(list)
+    for row in find_nearby_punches(session, employee_ids, [punch.at for punch in punches]):
+        times_by_employee[row.employee_id].append(row.at)
+    return times_by_employee
 
 
 def _build_row(punch: TerminalPunch, employee: LockedEmployee, now: datetime) -> PunchRow:
@@ -123,23 +154,25 @@ def _find_rejection_code(
 def _insert_rows(
     session: Session, terminal: Terminal, rows: Sequence[PunchRow], now: datetime
 ) -> None:
-    # One array for each column gives every batch the same short statement.
-    columns = class_mapper(Punch).columns
-    values: dict[str, ColumnElement[Any]] = {
-        "site_id": literal(terminal.site_id),
-        "terminal_id": literal(terminal.id),
-        "received_at": literal(now),
-    }
-    for name, column_values in zip(PunchRow._fields, zip(*rows, strict=True), strict=True):
-        array_type = ARRAY(columns[name].type, dimensions=1)
-        values[name] = func.unnest(literal(list(column_values), array_type))
-    result = session.exec(
-        insert(Punch)
-        .from_select(list(values), select(*values.values()))
-        .on_conflict_do_nothing(index_elements=[col(Punch.id)])
-        .execution_options(preserve_rowcount=True)
-    )
+    arrays = dict(zip(PunchRow._fields, map(list, zip(*rows, strict=True)), strict=True))
+    shared_values = {"site_id": terminal.site_id, "terminal_id": terminal.id, "received_at": now}
+    result = session.connection().execute(INSERT_STATEMENT, arrays | shared_values)
     # The employee locks do not cover one id that arrives for two employees at the same moment.
     if result.rowcount < len(rows):
         detail = "A concurrent request stored a punch id of this batch; retry for the results"
         raise ServiceUnavailableError("serviceUnavailable", detail)
+
+
+def _publish_rows(session: Session, site_id: UUID, rows: Sequence[PunchRow]) -> None:
+    counted_punches = [
+        {
+            "id": str(row.id),
+            "employeeId": str(row.employee_id),
+            "kind": str(row.kind),
+            "at": row.at.isoformat(),
+        }
+        for row in rows
+        if not row.has_clock_skew
+    ]
+    punch_ids = [row.id for row in rows]
+    publish_event(session, site_id, EventName.PUNCH_CREATED, punch_ids, punches=counted_punches)

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import Session, col
+from sqlmodel import Session
 
 from app.audit.models import AuditAction
 from app.audit.service import apply_changes, record_audit_entry
@@ -13,7 +13,7 @@ from app.employees.models import Employee
 from app.punches.models import CorrectionAction, Punch, PunchCorrection, PunchMethod
 from app.punches.queries import get_punch, get_punch_employee
 from app.punches.schemas import PunchCreate, PunchUpdate
-from app.punches.spacing import MIN_PUNCH_INTERVAL, find_nearby_punch_times, lock_employees
+from app.punches.spacing import MIN_PUNCH_INTERVAL, find_nearby_punches, lock_employees
 from app.realtime.events import EventName, publish_event
 from app.users.models import AppUser
 
@@ -76,7 +76,7 @@ def _lock_punch(session: Session, admin: AppUser, punch_id: UUID) -> Punch:
 def _check_time(session: Session, punch: Punch, at: datetime, now: datetime) -> None:
     if at > now:
         raise InvalidInputError("punchInFuture", f"at {at.isoformat()} is in the future", "at")
-    if find_nearby_punch_times(session, [(punch.employee_id, at)], col(Punch.id) != punch.id):
+    if any(row.id != punch.id for row in find_nearby_punches(session, [punch.employee_id], [at])):
         detail = f"at {at.isoformat()} is within {MIN_PUNCH_INTERVAL.seconds} s of another punch"
         raise ConflictError("duplicatePunch", detail, "at")
 

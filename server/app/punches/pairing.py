@@ -108,6 +108,17 @@ def select_clocked_in_employee_ids(site: Site, now: datetime) -> Select[UUID]:
     return select(punches.c.employee_id).where(punches.c.is_open)
 
 
+def build_membership_filter(
+    employee_id: SQLColumnExpression[UUID], employee_ids: Select[UUID]
+) -> ColumnElement[bool]:
+    """Use this, and not a join or a plain IN, between a site's employees and these subqueries.
+
+    IS TRUE makes PostgreSQL hash `employee_ids` once. With the stale statistics that follow an
+    import, a join can repeat the whole pairing for each employee.
+    """
+    return employee_id.in_(employee_ids).is_(True)
+
+
 def build_period_filter(
     period: Period, instant: SQLColumnExpression[datetime]
 ) -> ColumnElement[bool]:

@@ -1,18 +1,37 @@
 """The rule that an employee's punches are at least 60 seconds apart, by punch time."""
 
-from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, DateTime, Uuid, any_, func, literal
+from sqlalchemy import ARRAY, DateTime, Row, Uuid, any_, bindparam, func
 from sqlmodel import Session, col, select
 
 from app.employees.models import Employee
 from app.punches.models import IS_COUNTED, Punch
 
 MIN_PUNCH_INTERVAL = timedelta(seconds=60)
+
+# Every punch runs these statements, and building one costs more than executing it.
+EMPLOYEE_IDS = bindparam("employee_ids", type_=ARRAY(Uuid()))
+LOCK_STATEMENT = (
+    select(Employee.id, Employee.has_overnight_shifts, Employee.consent_at, Employee.deleted_at)
+    .where(Employee.site_id == bindparam("site_id"), col(Employee.id) == any_(EMPLOYEE_IDS))
+    # One lock order prevents deadlocks between overlapping batches.
+    .order_by(col(Employee.id))
+    .with_for_update(key_share=True)
+)
+CANDIDATES = select(
+    func.unnest(EMPLOYEE_IDS).label("employee_id"),
+    func.unnest(bindparam("times", type_=ARRAY(DateTime(timezone=True)))).label("at"),
+).subquery()
+NEARBY_STATEMENT = select(Punch.id, Punch.employee_id, Punch.at).where(
+    Punch.employee_id == CANDIDATES.c.employee_id,
+    Punch.at > CANDIDATES.c.at - MIN_PUNCH_INTERVAL,
+    Punch.at < CANDIDATES.c.at + MIN_PUNCH_INTERVAL,
+    IS_COUNTED,
+)
 
 
 class LockedEmployee(NamedTuple):
@@ -26,39 +45,14 @@ def lock_employees(
     session: Session, site_id: UUID, employee_ids: Iterable[UUID]
 ) -> dict[UUID, LockedEmployee]:
     """Serialise, across processes, all writes to these employees' punches until the commit."""
-    rows = session.exec(
-        select(Employee.id, Employee.has_overnight_shifts, Employee.consent_at, Employee.deleted_at)
-        .where(
-            Employee.site_id == site_id,
-            col(Employee.id) == any_(literal(list(employee_ids), ARRAY(Uuid()))),
-        )
-        # One lock order prevents deadlocks between overlapping batches.
-        .order_by(col(Employee.id))
-        .with_for_update(key_share=True)
-    )
+    parameters = {"site_id": site_id, "employee_ids": list(employee_ids)}
+    rows = session.connection().execute(LOCK_STATEMENT, parameters).all()
     return {employee.id: employee for employee in map(LockedEmployee._make, rows)}
 
 
-def find_nearby_punch_times(
-    session: Session, candidates: Sequence[tuple[UUID, datetime]], *filters: ColumnElement[bool]
-) -> defaultdict[UUID, list[datetime]]:
-    """Return, by employee, the stored times that are too close to an (employee id, time) pair."""
-    candidate = select(
-        func.unnest(literal([pair[0] for pair in candidates], ARRAY(Uuid()))).label("employee_id"),
-        func.unnest(
-            literal([pair[1] for pair in candidates], ARRAY(DateTime(timezone=True)))
-        ).label("at"),
-    ).subquery()
-    rows = session.exec(
-        select(Punch.employee_id, Punch.at).where(
-            Punch.employee_id == candidate.c.employee_id,
-            Punch.at > candidate.c.at - MIN_PUNCH_INTERVAL,
-            Punch.at < candidate.c.at + MIN_PUNCH_INTERVAL,
-            IS_COUNTED,
-            *filters,
-        )
-    )
-    times_by_employee = defaultdict(list)
-    for employee_id, at in rows:
-        times_by_employee[employee_id].append(at)
-    return times_by_employee
+def find_nearby_punches(
+    session: Session, employee_ids: list[UUID], times: list[datetime]
+) -> Sequence[Row[UUID, UUID, datetime]]:
+    """Return (id, employee_id, at) of the punches too close to an employee's matching time."""
+    parameters = {"employee_ids": employee_ids, "times": times}
+    return session.connection().execute(NEARBY_STATEMENT, parameters).all()

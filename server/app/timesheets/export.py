@@ -1,9 +1,11 @@
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
-from datetime import datetime
+from datetime import date, datetime
+from typing import NamedTuple
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import func, or_, select
 from sqlmodel import Session
 
 from app.exports.sheets import CellType, Column, Sheet, SheetRow
@@ -47,54 +49,68 @@ FLAG_LABELS = {
 }
 
 
+class ExportedShift(NamedTuple):
+    work_date: date
+    kind: PunchKind
+    at: datetime
+    clock_out_at: datetime | None
+    minutes: int | None
+    flag: PunchFlag | None
+    is_corrected: bool | None
+
+
 def generate_export_rows(
     session: Session, period: Period, filters: EmployeeFilters
 ) -> Iterator[SheetRow]:
     """Yield each employee's total followed by the shifts that it is the sum of."""
-    connection = session.connection()
     zone = ZoneInfo(period.site.time_zone)
-    employees = connection.execute(select_timesheet_employees(period, filters)).all()
+    employees = session.connection().execute(select_timesheet_employees(period, filters)).all()
     chunk_size = get_max_employee_count(period)
     for start_index in range(0, len(employees), chunk_size):
         chunk = employees[start_index : start_index + chunk_size]
-        shift = select_shifts(period, build_punch_filter(chunk)).c
-        statement = select(
-            *shift["employee_id", "work_date", "kind", "at", "clock_out_at"],
-            *shift["minutes", "flag", "method", "clock_out_method"],
-        ).order_by(shift.employee_id, shift.listed_at, shift.at)
-        shifts_by_employee = defaultdict(list)
-        for row in connection.execute(statement).all():
-            shifts_by_employee[row.employee_id].append(row)
+        shifts_by_employee = _read_shifts(session, period, chunk)
         for employee in chunk:
             shifts = shifts_by_employee[employee.employee_id]
             yield from _generate_employee_rows(employee, shifts, zone)
 
 
+def _read_shifts(
+    session: Session, period: Period, employees: Sequence[ResultRow]
+) -> defaultdict[UUID, list[ExportedShift]]:
+    shift = select_shifts(period, build_punch_filter(employees)).c
+    statement = select(
+        *shift["employee_id", "work_date", "kind"],
+        # Hidden seconds would make a subtraction in Excel disagree with the minutes.
+        func.date_trunc("minute", shift.at),
+        func.date_trunc("minute", shift.clock_out_at),
+        *shift["minutes", "flag"],
+        or_(shift.method == PunchMethod.ADMIN, shift.clock_out_method == PunchMethod.ADMIN.value),
+    ).order_by(shift.employee_id, shift.listed_at, shift.at)
+    shifts_by_employee = defaultdict(list)
+    for employee_id, *values in session.connection().execute(statement).all():
+        shifts_by_employee[employee_id].append(ExportedShift._make(values))
+    return shifts_by_employee
+
+
 def _generate_employee_rows(
-    employee: ResultRow, shifts: Sequence[ResultRow], zone: ZoneInfo
+    employee: ResultRow, shifts: Sequence[ExportedShift], zone: ZoneInfo
 ) -> Iterator[SheetRow]:
     identity = (employee.employee_number, employee.employee_name, employee.department)
-    finished_shifts = [shift for shift in shifts if shift.minutes is not None]
-    total_minutes = sum(shift.minutes for shift in finished_shifts)
-    day_count = len({shift.work_date for shift in finished_shifts})
+    total_minutes = sum(shift.minutes or 0 for shift in shifts)
+    day_count = len({shift.work_date for shift in shifts if shift.minutes})
     flag_count = sum(shift.flag is not None for shift in shifts)
     yield TOTALS, (*identity, total_minutes, round(total_minutes / 60, 2), day_count, flag_count)
 
     for shift in shifts:
-        at = _convert_to_local_minute(shift.at, zone)
-        clock_out_at = shift.clock_out_at and _convert_to_local_minute(shift.clock_out_at, zone)
+        at = shift.at.astimezone(zone)
+        clock_out_at = shift.clock_out_at and shift.clock_out_at.astimezone(zone)
         times = (at, clock_out_at) if shift.kind == PunchKind.IN else (None, at)
         yield SHIFTS, (*identity, shift.work_date, *times, shift.minutes, _get_status(shift))
 
 
-def _convert_to_local_minute(instant: datetime, zone: ZoneInfo) -> datetime:
-    return instant.astimezone(zone).replace(second=0, microsecond=0)
-
-
-def _get_status(shift: ResultRow) -> str:
+def _get_status(shift: ExportedShift) -> str:
     if shift.flag is not None:
         return FLAG_LABELS[shift.flag]
     if shift.minutes is None:
         return "In progress"
-    is_corrected = PunchMethod.ADMIN in (shift.method, shift.clock_out_method)
-    return "Corrected" if is_corrected else "Complete"
+    return "Corrected" if shift.is_corrected else "Complete"

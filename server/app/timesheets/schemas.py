@@ -1,6 +1,7 @@
 from datetime import date
 
 from pydantic import Field
+from pydantic.dataclasses import dataclass
 
 from app.core.pagination import Page
 from app.core.schemas import ApiModel
@@ -8,10 +9,12 @@ from app.punches.models import PunchFlag
 from app.punches.schemas import EmployeeReference
 
 
-class TimesheetDay(ApiModel):
+# A page has tens of thousands of these, and a model allocates several objects for each.
+@dataclass(slots=True, config=ApiModel.model_config)
+class TimesheetDay:
     date: date
     worked_minutes: int
-    flags: list[PunchFlag]
+    flags: tuple[PunchFlag, ...]
 
 
 class Timesheet(EmployeeReference):

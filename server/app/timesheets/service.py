@@ -1,19 +1,22 @@
-from collections import defaultdict
 from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Subquery, exists, func, or_, select
+from sqlalchemy import ColumnElement, Subquery, distinct, func, or_, select, text
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import Session, col
 
 from app.employees.models import Employee
 from app.punches.employee_rows import (
     EmployeeSelect,
+    ResultRow,
     build_expected_filter,
     build_punch_filter,
     read_employee_page,
     select_employee_rows,
 )
 from app.punches.models import Punch
-from app.punches.pairing import Period, build_period_filter, select_shifts
+from app.punches.pairing import Period, build_membership_filter, build_period_filter, select_shifts
 from app.timesheets.schemas import TimesheetPage
 
 # Bounds the rows in memory: a month of about 1,000 employees, or a year of 87.
@@ -27,19 +30,20 @@ def get_max_employee_count(period: Period) -> int:
 
 
 def select_timesheet_employees(period: Period, filters: EmployeeFilters) -> EmployeeSelect:
-    has_punch = exists().where(
-        col(Punch.employee_id) == Employee.id,
+    employee_ids = select(col(Punch.employee_id)).where(
         col(Punch.site_id) == period.site.id,
         col(Punch.voided_at).is_(None),
         build_period_filter(period, col(Punch.listed_at)),
     )
+    has_punch = build_membership_filter(col(Employee.id), employee_ids.distinct())
     is_listed = or_(build_expected_filter(period), has_punch)
     return select_employee_rows(period.site.id, is_listed, *filters)
 
 
 def build_review_filter(period: Period) -> ColumnElement[bool]:
     shift = select_shifts(period).c
-    return col(Employee.id).in_(select(shift.employee_id).where(shift.flag.is_not(None)))
+    flagged_ids = select(shift.employee_id).where(shift.flag.is_not(None)).distinct()
+    return build_membership_filter(col(Employee.id), flagged_ids)
 
 
 def select_employee_days(period: Period, *punch_filters: ColumnElement[bool]) -> Subquery:
@@ -49,7 +53,8 @@ def select_employee_days(period: Period, *punch_filters: ColumnElement[bool]) ->
             shift.employee_id,
             shift.work_date,
             func.coalesce(func.sum(shift.minutes), 0).label("minutes"),
-            func.array_agg(shift.flag).filter(shift.flag.is_not(None)).label("flags"),
+            func.array_agg(distinct(shift.flag)).filter(shift.flag.is_not(None)).label("flags"),
+            func.count(shift.flag).label("flag_count"),
         )
         .group_by(shift.employee_id, shift.work_date)
         .subquery("employee_days")
@@ -69,16 +74,25 @@ def read_timesheet_page(
         cursor,
         min(limit, get_max_employee_count(period)),
     )
-    employee_days = select_employee_days(period, build_punch_filter(employees))
-    statement = select(employee_days).order_by(*employee_days.c["employee_id", "work_date"])
-    days_by_employee = defaultdict(list)
-    for employee_id, work_date, minutes, flags in session.connection().execute(statement).all():
-        days_by_employee[employee_id].append(
-            {"date": work_date, "worked_minutes": minutes, "flags": sorted(set(flags or ()))}
-        )
+    days_by_employee = _read_days(session, period, employees)
     items = []
     for employee in employees:
-        days = days_by_employee[employee.employee_id]
+        days = days_by_employee.get(employee.employee_id, [])
         total_minutes = sum(day["worked_minutes"] for day in days)
         items.append(employee._asdict() | {"total_minutes": total_minutes, "days": days})
     return TimesheetPage.model_validate({"items": items, "next_cursor": next_cursor})
+
+
+def _read_days(
+    session: Session, period: Period, employees: Sequence[ResultRow]
+) -> dict[UUID, list[dict[str, Any]]]:
+    day = select_employee_days(period, build_punch_filter(employees)).c
+    day_object = func.json_build_object(
+        *("date", day.work_date),
+        *("worked_minutes", day.minutes),
+        *("flags", func.coalesce(day.flags, text("'{}'"))),
+    )
+    # One row for each employee costs far less to read than one for each day.
+    days = func.json_agg(aggregate_order_by(day_object, day.work_date))
+    statement = select(day.employee_id, days).group_by(day.employee_id)
+    return dict(session.connection().execute(statement).all())

@@ -2,15 +2,17 @@ from sqlalchemy import distinct, func, select
 from sqlmodel import Session, col
 
 from app.employees.models import Employee
-from app.punches.models import Punch
+from app.punches.employee_rows import build_punch_filter, select_employee_rows
 from app.punches.pairing import Period
 from app.timesheets.schemas import DayTotal, DepartmentTotal, TimesheetSummary
 from app.timesheets.service import EmployeeFilters, select_employee_days
 
 
 def read_summary(session: Session, period: Period, filters: EmployeeFilters) -> TimesheetSummary:
-    employee_ids = select(col(Employee.id)).where(col(Employee.site_id) == period.site.id, *filters)
-    punch_filters = [col(Punch.employee_id).in_(employee_ids)] if filters else []
+    punch_filters = []
+    if filters:
+        employees = session.connection().execute(select_employee_rows(period.site.id, *filters))
+        punch_filters.append(build_punch_filter(employees))
     employee_day = select_employee_days(period, *punch_filters).c
     # One statement gives both groupings from one snapshot, so their sums are equal.
     statement = (
@@ -20,9 +22,7 @@ def read_summary(session: Session, period: Period, filters: EmployeeFilters) -> 
             func.sum(employee_day.minutes).label("total_minutes"),
             func.count(distinct(employee_day.employee_id)).label("employee_count"),
             func.count().filter(employee_day.minutes > 0).label("worked_day_count"),
-            func.sum(func.coalesce(func.cardinality(employee_day.flags), 0)).label(
-                "flagged_punch_count"
-            ),
+            func.sum(employee_day.flag_count).label("flagged_punch_count"),
         )
         .where(col(Employee.id) == employee_day.employee_id)
         .group_by(func.grouping_sets(employee_day.work_date, col(Employee.department)))

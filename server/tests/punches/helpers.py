@@ -48,7 +48,3 @@ def list_punches(admin_client, site, date):
 def list_timesheets(admin_client, site, start_date, end_date, **parameters):
     parameters |= {"startDate": start_date, "endDate": end_date}
     return get_json(admin_client, "/timesheets", site, **parameters)["items"]
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"], response.json().get("field")

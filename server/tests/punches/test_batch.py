@@ -1,11 +1,12 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from functools import partial
 from uuid import uuid4
 
 import pytest
 
 from app.punches.models import Punch
-from tests.punches.helpers import build_punch, get_error, list_punches, parse_time, submit_punches
+from tests.helpers import get_refusal, run_concurrently
+from tests.punches.helpers import build_punch, list_punches, parse_time, submit_punches
 
 
 def test_face_punch_is_stored_with_its_score_and_terminal(
@@ -153,10 +154,8 @@ def test_overnight_setting_that_the_terminal_applied_is_stored(terminal_client, 
 
 
 def submit_concurrently(terminal_client, punches):
-    with ThreadPoolExecutor(len(punches)) as executor:
-        return sorted(
-            executor.map(lambda punch: submit_punches(terminal_client, punch)[0], punches)
-        )
+    requests = [partial(submit_punches, terminal_client, punch) for punch in punches]
+    return sorted(outcome for [outcome] in run_concurrently(*requests))
 
 
 def test_concurrent_copies_of_a_punch_are_stored_once(terminal_client, employee):
@@ -182,6 +181,15 @@ def test_only_created_punches_are_announced(terminal_client, employee, events):
     ]
 
 
+def test_event_carries_the_counted_punches(terminal_client, employee, events):
+    punch = build_punch(employee, "in", "2026-03-02T08:00")
+
+    submit_punches(terminal_client, punch, build_punch(employee, "out", "2000-01-01T00:03"))
+
+    expected = {field: punch[field] for field in ["id", "employeeId", "kind", "at"]}
+    assert events[0].payload["punches"] == [expected]
+
+
 def test_empty_batch_has_no_results(terminal_client):
     assert submit_punches(terminal_client) == []
 
@@ -191,7 +199,7 @@ def test_batch_of_more_than_500_is_refused(terminal_client, employee):
 
     response = terminal_client.post("/punches/batch", json={"punches": punches})
 
-    assert get_error(response) == (422, "validationFailed", "punches")
+    assert get_refusal(response) == (422, "validationFailed", "punches")
 
 
 @pytest.mark.parametrize(
@@ -202,4 +210,4 @@ def test_malformed_punch_is_refused_at_its_field(terminal_client, employee, fiel
 
     response = terminal_client.post("/punches/batch", json={"punches": [punch]})
 
-    assert get_error(response) == (422, "validationFailed", f"punches.0.{field}")
+    assert get_refusal(response) == (422, "validationFailed", f"punches.0.{field}")

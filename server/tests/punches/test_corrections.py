@@ -1,7 +1,8 @@
 import pytest
 
 from app.audit.models import AuditEntry
-from tests.punches.helpers import create_shift, get_error, list_punches, list_timesheets, parse_time
+from tests.helpers import get_refusal
+from tests.punches.helpers import create_shift, list_punches, list_timesheets, parse_time
 
 
 @pytest.fixture
@@ -85,7 +86,7 @@ def test_voided_punch_leaves_the_list_and_the_timesheet(admin_client, site, punc
 def test_voided_punch_cannot_be_corrected(admin_client, punch, correct_punch):
     void_punch(admin_client, punch)
 
-    assert get_error(correct_punch(admin_client, punch)) == (409, "punchVoided", None)
+    assert get_refusal(correct_punch(admin_client, punch)) == (409, "punchVoided", None)
 
 
 @pytest.mark.parametrize("note", [None, "", " \n"])
@@ -96,7 +97,7 @@ def test_every_correction_requires_a_note(admin_client, employee, punch, note):
         void_punch(admin_client, punch, note=note),
     ]
 
-    assert set(map(get_error, responses)) == {(422, "validationFailed", "note")}
+    assert set(map(get_refusal, responses)) == {(422, "validationFailed", "note")}
 
 
 @pytest.mark.parametrize(
@@ -111,8 +112,8 @@ def test_every_correction_requires_a_note(admin_client, employee, punch, note):
 def test_unusable_time_is_refused(admin_client, factory, employee, punch, at, expected):
     factory.create_punch(employee, "out", parse_time("2026-03-01T12:00"))
 
-    assert get_error(add_clock_out(admin_client, employee, at=at)) == expected
-    assert get_error(edit_punch(admin_client, punch, at=at)) == expected
+    assert get_refusal(add_clock_out(admin_client, employee, at=at)) == expected
+    assert get_refusal(edit_punch(admin_client, punch, at=at)) == expected
 
 
 def test_punch_can_move_by_less_than_a_minute(admin_client, punch):

@@ -1,9 +1,9 @@
 import pytest
 
+from tests.helpers import get_refusal
 from tests.punches.helpers import (
     build_punch,
     create_shift,
-    get_error,
     get_json,
     list_timesheets,
     parse_time,
@@ -178,4 +178,4 @@ def test_leap_year_is_the_longest_range(admin_client, site):
 def test_unusable_range_is_refused(admin_client, site, end_date, code):
     parameters = {"siteId": site.id, "startDate": "2024-01-01", "endDate": end_date}
 
-    assert get_error(admin_client.get("/timesheets", params=parameters)) == (422, code, "endDate")
+    assert get_refusal(admin_client.get("/timesheets", params=parameters)) == (422, code, "endDate")
