@@ -7,8 +7,8 @@ import { TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 
 import { createThemedStyles } from '../../themes/createThemedStyles';
-import { useTheme } from '../../themes/ThemeProvider';
-import { FONTS, MAX_FONT_SCALE, TOUCH_TARGET } from '../../themes/tokens';
+import { useFonts, useTheme } from '../../themes/ThemeProvider';
+import { MAX_FONT_SCALE, TOUCH_TARGET } from '../../themes/tokens';
 import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../display/Icon';
 import type { IconSource } from '../display/Icon';
@@ -45,6 +45,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
+  const fonts = useFonts();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -80,6 +81,7 @@ export function TextField({
           }}
           style={[
             styles.input,
+            { fontFamily: fonts.regular },
             size === 'kiosk' && styles.kioskInput,
             inputProps.multiline && styles.multilineInput,
           ]}
@@ -106,7 +108,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 48,
     padding: 0,
     color: colors.text,
-    fontFamily: FONTS.regular,
     fontSize: 16,
     // The box draws the focus indicator.
     outlineStyle: 'solid',
