@@ -12,10 +12,15 @@ import { useListLaggingTerminalsQuery } from '../../redux/api/generatedApi';
 const MAX_DETAIL_COUNT = 3;
 
 /** Warns that figures may be incomplete. Renders nothing while every terminal is up to date. */
-export function TerminalLagBanner(): ReactElement | null {
+export function TerminalLagBanner({
+  isInSheet = false,
+}: {
+  isInSheet?: boolean;
+}): ReactElement | null {
   const { t } = useTranslation('terminal');
   const navigation = useNavigation();
-  const isAdmin = useCurrentUser().role === 'admin';
+  // An open sheet would stay above the terminal list.
+  const hasLink = useCurrentUser().role === 'admin' && !isInSheet;
   const site = useCurrentSite();
   const { formatDateTime } = useTimeFormat(site.timeZone);
   const { currentData } = useListLaggingTerminalsQuery({ siteId: site.id }, LIVE_QUERY_OPTIONS);
@@ -35,7 +40,7 @@ export function TerminalLagBanner(): ReactElement | null {
       message={t('lag.title', { count: terminals.length })}
       detail={terminals.length <= MAX_DETAIL_COUNT ? details.join('\n') : undefined}
       action={
-        isAdmin
+        hasLink
           ? { label: t('lag.details'), onPress: () => navigation.navigate('Terminals') }
           : undefined
       }

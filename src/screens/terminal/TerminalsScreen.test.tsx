@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { addAttendanceRoutes, createAttendanceRows } from '../../../dev/fakeApi/attendanceRoutes';
 import { createFakeApi } from '../../../dev/fakeApi/createFakeApi';
 import { addTerminalRoutes, FAKE_TERMINAL } from '../../../dev/fakeApi/terminalRoutes';
 import { fillField, pressButton } from '../../../test/app/interactions';
@@ -11,6 +12,7 @@ const OFFLINE_TERMINAL = { ...FAKE_TERMINAL, isOnline: false, isBehind: true };
 
 async function renderWithTerminal(terminal: TerminalResponse, role: UserRole = 'admin') {
   const api = createFakeApi();
+  addAttendanceRoutes(api, createAttendanceRows());
   addTerminalRoutes(api).push({ ...terminal });
   return renderApp({ api, role });
 }

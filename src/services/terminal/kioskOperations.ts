@@ -12,6 +12,7 @@ import {
 } from '../pin/pinChecks';
 import { type PunchRequest, type PunchResult, recordPunch } from '../punch/recordPunch';
 import { findInvitation, type InvitationLookupResult } from '../visit/invitationLookup';
+import { listKnownVisits } from '../visit/openVisits';
 import { type CheckInVisitor, createVisitorCheckIn } from '../visit/visitCheckIn';
 import {
   type CheckoutResult,
@@ -34,6 +35,8 @@ export interface KioskOperations {
   findVisitByCode(text: string): Promise<VisitLookupResult>;
   findVisitByFace(probe: FaceVector): KioskVisit | null;
   checkOutVisit(visit: KioskVisit): CheckoutResult;
+  /** Includes expired visits and those with an unsent checkout. */
+  listKnownVisits(): KioskVisit[];
   /** Takes typed or scanned text. */
   findInvitation(text: string): Promise<InvitationLookupResult>;
 }
@@ -55,6 +58,7 @@ export function createKioskOperations(getContext: () => KioskContext): KioskOper
     findVisitByCode: text => findVisitByCode(getContext(), text),
     findVisitByFace: probe => findVisitByFace(getContext(), probe),
     checkOutVisit: visit => checkOutVisit(getContext(), visit),
+    listKnownVisits: () => listKnownVisits(getContext(), getContext().site.id),
     findInvitation: text => findInvitation(getContext(), text),
   };
 }
