@@ -47,8 +47,9 @@ export async function seedAttendance(organisation: Organisation) {
   }
 
   const [amaraId, benId, chenId, divyaId, eliasId, , gustavoId] = ids;
-  const file = new File([await readFile(SAMPLE_PORTRAIT_PATHS.eileenCollins)], 'snapshot.jpg');
-  const { photoKey } = (await api.postForm('/photos', { file })).data;
+  const upload = new FormData();
+  upload.append('file', new Blob([await readFile(SAMPLE_PORTRAIT_PATHS.eileenCollins)]));
+  const { photoKey } = (await api.post('/photos', upload)).data;
   const divyaPunches = buildDayPunches(divyaId, yesterday, ['12:25', '20:15', '20:20']);
   await api.post('/punches/batch', {
     punches: [

@@ -46,7 +46,7 @@ export function useAttendanceText(): AttendanceText {
     },
     formatRange(range) {
       if (isCalendarMonth(range)) {
-        return formatDate(range.startDate, 'monthYear');
+        return formatDate(range.startDate, 'shortMonthYear');
       }
       return t('period.range', {
         start: formatDate(range.startDate, 'dayMonth'),

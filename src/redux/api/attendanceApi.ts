@@ -7,6 +7,8 @@ import type {
 } from './generatedApi';
 import { createPagedQuery } from './pagedQuery';
 
+/** A year of a large site pairs millions of punches. */
+const TIMESHEET_TIMEOUT_MS = 60_000;
 const CORRECTION_TAGS = { invalidatesTags: ['punches', 'timesheets', 'employees'] } as const;
 
 export const { useListAttendancePagesInfiniteQuery, useListTimesheetPagesInfiniteQuery } =
@@ -16,6 +18,9 @@ export const { useListAttendancePagesInfiniteQuery, useListTimesheetPagesInfinit
         addPunch: CORRECTION_TAGS,
         editPunch: CORRECTION_TAGS,
         voidPunch: CORRECTION_TAGS,
+        getTimesheetSummary: {
+          query: params => ({ url: '/timesheets/summary', params, timeout: TIMESHEET_TIMEOUT_MS }),
+        },
       },
     })
     .injectEndpoints({
@@ -26,7 +31,10 @@ export const { useListAttendancePagesInfiniteQuery, useListTimesheetPagesInfinit
           string | null
         >({ ...createPagedQuery('/attendance'), providesTags: ['punches'] }),
         listTimesheetPages: build.infiniteQuery<TimesheetPage, ListTimesheetsApiArg, string | null>(
-          { ...createPagedQuery('/timesheets'), providesTags: ['timesheets'] },
+          {
+            ...createPagedQuery('/timesheets', TIMESHEET_TIMEOUT_MS),
+            providesTags: ['timesheets'],
+          },
         ),
       }),
     });

@@ -17,6 +17,7 @@ import { DayStepper } from './day/DayStepper';
 import { DayView } from './day/DayView';
 import { AddPunchSheet } from './punch/AddPunchSheet';
 import { ExportSheet } from './timesheet/ExportSheet';
+import { PeriodSheet } from './timesheet/PeriodSheet';
 import { PeriodStepper } from './timesheet/PeriodStepper';
 import { TimesheetView } from './timesheet/TimesheetView';
 
@@ -37,7 +38,7 @@ function SiteAttendance(): ReactElement {
   const [chosenDate, setChosenDate] = useState<string | null>(null);
   const [chosenRange, setChosenRange] = useState<DateRange | null>(null);
   const [selection, setSelection] = useState<TimesheetSelection>({ list: 'employees' });
-  const [openSheet, setOpenSheet] = useState<'addPunch' | 'export' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'addPunch' | 'export' | 'period' | null>(null);
   const date = chosenDate ?? today;
   const range = chosenRange ?? getPeriodRange('month', today);
   const isDayView = view === 'day';
@@ -68,7 +69,11 @@ function SiteAttendance(): ReactElement {
       {isDayView ? (
         <DayStepper date={date} today={today} onChange={openDay} />
       ) : (
-        <PeriodStepper range={range} today={today} onChange={setChosenRange} />
+        <PeriodStepper
+          range={range}
+          onChange={setChosenRange}
+          onChoose={() => setOpenSheet('period')}
+        />
       )}
     </View>
   );
@@ -104,6 +109,9 @@ function SiteAttendance(): ReactElement {
       )}
       {openSheet === 'addPunch' && (
         <AddPunchSheet date={isDayView ? date : today} onClose={closeSheet} />
+      )}
+      {openSheet === 'period' && (
+        <PeriodSheet initialRange={range} onChange={setChosenRange} onClose={closeSheet} />
       )}
       {openSheet === 'export' && (
         <ExportSheet

@@ -15,7 +15,9 @@ export function HoursFigure({ label, minutes }: { label: string; minutes: number
     <SummaryFigure
       label={label}
       value={t('hours', { hours: Math.floor(minutes / 60) })}
-      suffix={remainder > 0 ? t('minutes', { minutes: remainder }) : undefined}
+      suffix={
+        remainder > 0 ? t('minutes', { minutes: String(remainder).padStart(2, '0') }) : undefined
+      }
     />
   );
 }

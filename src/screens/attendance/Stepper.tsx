@@ -18,7 +18,7 @@ interface StepperProps {
   onStep: (direction: -1 | 1) => void;
   onChoose: () => void;
   /** The open picker. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Stepper(props: StepperProps): ReactElement {

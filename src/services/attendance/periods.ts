@@ -2,7 +2,7 @@ import { addDays, countDays, type DateRange, getPeriodRange } from '../time/date
 
 const MAX_RANGE_DAYS = 366;
 
-export const PERIOD_PRESETS = ['thisWeek', 'lastWeek', 'thisMonth', 'lastMonth'] as const;
+export const PERIOD_PRESETS = ['thisMonth', 'lastMonth', 'thisWeek', 'lastWeek'] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 export function isSameRange(first: DateRange, second: DateRange): boolean {

@@ -7,7 +7,11 @@ import { Touchable } from '../../../components/buttons/Touchable';
 import { Card } from '../../../components/layout/Card';
 import { Text } from '../../../components/text/Text';
 import { useDayFigures } from '../../../hooks/attendance/useDayFigures';
-import { getDayStatus, listFlaggedPunches } from '../../../services/attendance/shifts';
+import {
+  getDayStatus,
+  listFlaggedPunches,
+  listTimedShifts,
+} from '../../../services/attendance/shifts';
 import { EmployeeIdentity } from '../EmployeeIdentity';
 import { StatusBadge } from '../StatusBadge';
 import type { DayRowProps } from './dayRowProps';
@@ -24,7 +28,7 @@ export function DayCard({ day, date, axis, nowMs, onOpen, onFix }: DayRowProps):
           <EmployeeIdentity employee={day} />
           <StatusBadge status={getDayStatus(day.shifts)} />
         </View>
-        {day.shifts.length > 0 && (
+        {listTimedShifts(day.shifts).length > 0 && (
           <>
             <Timeline shifts={day.shifts} axis={axis} nowMs={nowMs} />
             <View style={[styles.row, styles.figures]}>
@@ -56,7 +60,7 @@ export function DayCard({ day, date, axis, nowMs, onOpen, onFix }: DayRowProps):
 const styles = StyleSheet.create({
   content: { gap: 12, paddingHorizontal: 16, paddingVertical: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  figures: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  figure: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  figures: { flexWrap: 'wrap' },
+  figure: { flexDirection: 'row', alignItems: 'baseline', gap: 8, minWidth: '30%' },
   action: { marginHorizontal: 16, marginBottom: 16 },
 });

@@ -38,12 +38,13 @@ export function DayHeader({
   ).map(value => ({ value, label: t(`filters.${value}`), count: counts[value] }));
   // Rounding down never shows 100% while a punch was made without a face.
   const percent = Math.floor((100 * summary.facePunchCount) / punchCount);
-  const isFiltered = filter !== 'all' || searchProps.searchText !== '';
-  const hasPunches = presentCount + reviewCount > 0;
+  // A search hides the figures, so that its results fit above the keyboard.
+  const isSearching = searchProps.searchText !== '';
+  const hasEmployees = presentCount + absentCount + reviewCount > 0;
 
   return (
     <>
-      {hasPunches && (
+      {hasEmployees && !isSearching && (
         <FigureRow>
           <SummaryFigure
             label={t('figures.present')}
@@ -64,7 +65,7 @@ export function DayHeader({
           />
         </FigureRow>
       )}
-      {(hasPunches || isFiltered) && (
+      {(hasEmployees || isSearching || filter !== 'all') && (
         <ListFilters {...searchProps} options={options} value={filter} onChange={onChangeFilter} />
       )}
     </>

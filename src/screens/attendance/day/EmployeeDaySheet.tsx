@@ -20,7 +20,11 @@ import { useCurrentSite } from '../../../hooks/useSession';
 import { useGetEmployeeDayQuery } from '../../../redux/api/generatedApi';
 import type { EmployeeDayDetail } from '../../../redux/api/generatedApi';
 import { createBlankPunchValues } from '../../../services/attendance/punchSchemas';
-import { listFlaggedPunches, listPunches } from '../../../services/attendance/shifts';
+import {
+  listFlaggedPunches,
+  listPunches,
+  listTimedShifts,
+} from '../../../services/attendance/shifts';
 import type { EmployeeReference, FlaggedPunch } from '../../../services/attendance/shifts';
 import { createTimeAxis } from '../../../services/attendance/timeline';
 import { FixFlagSheet } from '../punch/FixFlagSheet';
@@ -67,11 +71,8 @@ export function EmployeeDaySheet({ employee, date, onClose }: EmployeeDaySheetPr
       >
         {day => (
           <>
-            {day.shifts.length > 0 ? (
-              <DayTotals day={day} date={date} />
-            ) : (
-              <Banner tone="neutral" message={t('day.noPunches')} />
-            )}
+            {day.shifts.length === 0 && <Banner tone="neutral" message={t('day.noPunches')} />}
+            {listTimedShifts(day.shifts).length > 0 && <DayTotals day={day} date={date} />}
             {listFlaggedPunches(day.shifts).map(punch => (
               <FlagBanner key={punch.id} punch={punch} date={date} onFix={setFixedPunch} />
             ))}

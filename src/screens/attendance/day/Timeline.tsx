@@ -41,7 +41,7 @@ export function Timeline({ shifts, axis, nowMs }: TimelineProps): ReactElement {
 }
 
 function WarningGradient(props: { startOpacity: number; endOpacity: number }): ReactElement {
-  const { warning } = useTheme().colors;
+  const { warningFill } = useTheme().colors;
   const gradientId = useId();
   return (
     <Svg
@@ -53,8 +53,8 @@ function WarningGradient(props: { startOpacity: number; endOpacity: number }): R
     >
       <Defs>
         <LinearGradient id={gradientId}>
-          <Stop offset={0} stopColor={warning} stopOpacity={props.startOpacity} />
-          <Stop offset={1} stopColor={warning} stopOpacity={props.endOpacity} />
+          <Stop offset={0} stopColor={warningFill} stopOpacity={props.startOpacity} />
+          <Stop offset={1} stopColor={warningFill} stopOpacity={props.endOpacity} />
         </LinearGradient>
       </Defs>
       <Rect width={1} height={1} fill={`url(#${gradientId})`} />

@@ -33,7 +33,7 @@ export function PunchTimeFields({ control, counterpartDate }: PunchTimeFieldsPro
 
   return (
     <>
-      <FieldRow>
+      <FieldRow error={timeState.error?.message}>
         <DateTimeField
           Dialog={DateTimeDialog}
           mode="date"
@@ -48,7 +48,6 @@ export function PunchTimeFields({ control, counterpartDate }: PunchTimeFieldsPro
           label={t('form.time')}
           value={time.value}
           initialValue={PICKER_START_TIMES[kind]}
-          error={timeState.error?.message}
           onChange={time.onChange}
         />
       </FieldRow>

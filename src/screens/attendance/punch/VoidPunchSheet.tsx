@@ -37,7 +37,13 @@ export function VoidPunchSheet({ punch, onClose }: VoidPunchSheetProps): ReactEl
       onClose={onClose}
     >
       <Text color="textMuted">{t('voidForm.message', { name: getEmployeeName(punch) })}</Text>
-      <FormTextField control={form.control} name="note" label={t('form.note')} multiline />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('form.note')}
+        hint={t('form.noteHint')}
+        returnKeyType="done"
+      />
     </FormSheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Divider } from '../../../components/layout/Divider';
@@ -42,6 +43,19 @@ export function ChartBars({ days, maxHours, selectedDate }: ChartBarsProps): Rea
   );
 }
 
+export function FlagLegend(): ReactElement {
+  const { t } = useTranslation('attendance');
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.legend}>
+      <View style={styles.flag} />
+      <Text variant="caption" color="textMuted">
+        {t('figures.needsReview')}
+      </Text>
+    </View>
+  );
+}
+
 /** Labels each day of a week, and the ends and the middle of a longer range. */
 export function ChartDateLabels({ days }: { days: DayTotal[] }): ReactElement {
   const styles = useStyles();
@@ -80,7 +94,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.primary,
   },
   selectedBar: { minHeight: 2, backgroundColor: colors.text },
-  flag: { width: 6, height: 6, borderRadius: RADII.full, backgroundColor: colors.warning },
+  flag: { width: 6, height: 6, borderRadius: RADII.full, backgroundColor: colors.warningFill },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   labels: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: 4 },
   weekday: { flex: 1 },
 }));

@@ -10,7 +10,6 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { Text } from '../../../components/text/Text';
 import { joinDetails, useAttendanceText } from '../../../hooks/attendance/useAttendanceText';
 import { useCurrentSite } from '../../../hooks/useSession';
-import { useSiteToday } from '../../../hooks/useSiteToday';
 import { useListTimesheetPagesInfiniteQuery } from '../../../redux/api/attendanceApi';
 import { LIVE_QUERY_OPTIONS } from '../../../redux/api/baseApi';
 import { useGetTimesheetSummaryQuery } from '../../../redux/api/generatedApi';
@@ -20,6 +19,7 @@ import { useLayoutSize } from '../../../themes/useLayoutSize';
 import { EmployeeDaySheet } from '../day/EmployeeDaySheet';
 import { ReportList } from '../ReportList';
 import { StatusBadge } from '../StatusBadge';
+import { PeriodSheet } from './PeriodSheet';
 import { PeriodStepper } from './PeriodStepper';
 import { TimesheetOverview } from './TimesheetOverview';
 
@@ -30,13 +30,15 @@ export function EmployeeTimesheetScreen({ route }: EmployeeTimesheetProps): Reac
   const { t } = useTranslation('attendance');
   const { formatDate, formatTotal, getEmployeeName } = useAttendanceText();
   const { isTablet } = useLayoutSize();
-  const today = useSiteToday();
+  const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
   const [range, setRange] = useState(route.params.range);
   const [openDate, setOpenDate] = useState<string | null>(null);
   const params = { siteId: useCurrentSite().id, employeeId: employee.employeeId, ...range };
   const summaryQuery = useGetTimesheetSummaryQuery(params, LIVE_QUERY_OPTIONS);
   const pagesQuery = useListTimesheetPagesInfiniteQuery(params, LIVE_QUERY_OPTIONS);
-  const stepper = <PeriodStepper range={range} today={today} onChange={setRange} />;
+  const stepper = (
+    <PeriodStepper range={range} onChange={setRange} onChoose={() => setIsChoosingPeriod(true)} />
+  );
 
   return (
     <StackScreen
@@ -81,6 +83,13 @@ export function EmployeeTimesheetScreen({ route }: EmployeeTimesheetProps): Reac
           />
         }
       />
+      {isChoosingPeriod && (
+        <PeriodSheet
+          initialRange={range}
+          onChange={setRange}
+          onClose={() => setIsChoosingPeriod(false)}
+        />
+      )}
       {openDate !== null && (
         <EmployeeDaySheet employee={employee} date={openDate} onClose={() => setOpenDate(null)} />
       )}

@@ -53,7 +53,7 @@ export function ExportSheet(props: ExportSheetProps): ReactElement {
           action={{ label: t('export.review'), onPress: () => onReview(range, department) }}
         />
       )}
-      <TerminalLagBanner />
+      <TerminalLagBanner isInSheet />
     </FileExportSheet>
   );
 }

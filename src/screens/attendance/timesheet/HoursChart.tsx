@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/buttons/Button';
 import { Card } from '../../../components/layout/Card';
@@ -9,7 +9,7 @@ import { joinDetails, useAttendanceText } from '../../../hooks/attendance/useAtt
 import type { DayTotal } from '../../../redux/api/generatedApi';
 import { getHourTicks } from '../../../services/attendance/chartScale';
 import { TOUCH_TARGET, TYPOGRAPHY } from '../../../themes/tokens';
-import { ChartBars, ChartDateLabels, PLOT_HEIGHT } from './ChartParts';
+import { ChartBars, ChartDateLabels, FlagLegend, PLOT_HEIGHT } from './ChartParts';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const TICK_HEIGHT = TYPOGRAPHY.caption.lineHeight;
@@ -48,6 +48,7 @@ export function HoursChart({ days, onOpenDay }: HoursChartProps): ReactElement {
             {caption}
           </Text>
         </View>
+        {!selectedDay && days.some(day => day.flaggedPunchCount > 0) && <FlagLegend />}
         {selectedDay && (
           <Button
             variant="secondary"
@@ -67,7 +68,8 @@ export function HoursChart({ days, onOpenDay }: HoursChartProps): ReactElement {
         </View>
         <View style={styles.flexible}>
           {/* A month's bars are narrower than a finger, so the whole plot is one control. */}
-          <Pressable
+          <View
+            accessible
             role="slider"
             aria-label={t('timesheet.chartTitle')}
             aria-valuetext={caption}
@@ -76,12 +78,13 @@ export function HoursChart({ days, onOpenDay }: HoursChartProps): ReactElement {
               selectDay(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
             }
             onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
-            onPressIn={({ nativeEvent }) =>
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={({ nativeEvent }) =>
               selectDay(Math.floor((nativeEvent.locationX / plotWidth) * days.length))
             }
           >
             <ChartBars days={days} maxHours={hourTicks[0]} selectedDate={selectedDate} />
-          </Pressable>
+          </View>
           <ChartDateLabels days={days} />
         </View>
       </View>

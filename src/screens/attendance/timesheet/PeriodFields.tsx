@@ -32,7 +32,7 @@ export function PeriodFields({ range, onChange }: PeriodFieldsProps): ReactEleme
         value={PERIOD_PRESETS.find(preset => isSameRange(presetRanges[preset], range)) ?? null}
         onChange={preset => onChange(presetRanges[preset])}
       />
-      <FieldRow>
+      <FieldRow error={findRangeError(range)}>
         <DateTimeField
           Dialog={DateTimeDialog}
           mode="date"
@@ -45,7 +45,6 @@ export function PeriodFields({ range, onChange }: PeriodFieldsProps): ReactEleme
           mode="date"
           label={t('period.to')}
           value={range.endDate}
-          error={findRangeError(range)}
           onChange={endDate => onChange({ ...range, endDate })}
         />
       </FieldRow>

@@ -47,6 +47,24 @@ test('a period of more than a year cannot be applied', async () => {
   expect(screen.getByRole('button', { name: 'Show timesheet' })).toBeDisabled();
 });
 
+test('a tapped bar of the chart leads to its day', async () => {
+  const rows = createAttendanceRows();
+  rows.timesheetSummary.days.unshift({
+    date: '2026-11-01',
+    workedMinutes: 0,
+    flaggedPunchCount: 0,
+  });
+  await openTimesheet(rows);
+  fireEvent(screen.getByRole('slider'), 'layout', { nativeEvent: { layout: { width: 200 } } });
+
+  fireEvent(screen.getByRole('slider'), 'responderRelease', { nativeEvent: { locationX: 90 } });
+  await pressButton('Open day');
+
+  expect(await screen.findByRole('button', { name: 'Choose a day' })).toHaveTextContent(
+    'Sun 1 Nov',
+  );
+});
+
 test('a screen reader can step through the chart', async () => {
   await openTimesheet();
 

@@ -43,12 +43,14 @@ export function TimesheetView(props: TimesheetViewProps): ReactElement {
   function renderHeader(summary: TimesheetSummary): ReactElement {
     return (
       <>
-        <TimesheetOverview
-          summary={summary}
-          countFigure={{ label: t('figures.peopleWorked'), value: String(summary.employeeCount) }}
-          onReview={() => onChangeSelection({ list: 'needsReview', department })}
-          onOpenDay={onOpenDay}
-        />
+        {searchText === '' && (
+          <TimesheetOverview
+            summary={summary}
+            countFigure={{ label: t('figures.peopleWorked'), value: String(summary.employeeCount) }}
+            onReview={() => onChangeSelection({ list: 'needsReview', department })}
+            onOpenDay={onOpenDay}
+          />
+        )}
         {summary.employeeCount > 0 && (
           <ListFilters
             options={LISTS.map(value => ({ value, label: t(`filters.${value}`) }))}
