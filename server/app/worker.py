@@ -15,7 +15,6 @@ from app.invitations.tasks import SWEEPS as INVITATION_SWEEPS
 from app.mail.tasks import SWEEPS as MAIL_SWEEPS
 from app.photos.tasks import SWEEPS as PHOTO_SWEEPS
 from app.punches.tasks import SWEEPS as PUNCH_SWEEPS
-from app.roll_calls.tasks import SWEEPS as ROLL_CALL_SWEEPS
 from app.visits.tasks import SWEEPS as VISIT_SWEEPS
 
 SWEEPS = [
@@ -24,7 +23,6 @@ SWEEPS = [
     *MAIL_SWEEPS,
     *PHOTO_SWEEPS,
     *PUNCH_SWEEPS,
-    *ROLL_CALL_SWEEPS,
     *VISIT_SWEEPS,
 ]
 # A queued run is discarded this long after the next one is due, so runs do not accumulate.

@@ -87,6 +87,12 @@ ACCESS_TABLE = {
     "POST /invitations/lookup": AccessRule(TERMINAL),
     "POST /invitations/{id}/resend": AccessRule(STAFF),
     "POST /invitations/{id}/cancel": AccessRule(STAFF),
+    "POST /invitations/{id}/erasure": AccessRule(ADMIN),
+    "GET /sites/{id}/presence": AccessRule(STAFF | TERMINAL),
+    "GET /sites/{id}/roll-call-marks": AccessRule(STAFF | TERMINAL),
+    "PUT /roll-calls/{id}": AccessRule(STAFF | TERMINAL),
+    "GET /roll-calls": AccessRule(STAFF),
+    "GET /roll-calls/{id}": AccessRule(STAFF),
     "POST /photos": AccessRule(TERMINAL, Scope.CALLER),
     "GET /photos/{photoKey}": AccessRule(STAFF),
 }

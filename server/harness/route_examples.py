@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from uuid import uuid4
 
 import httpx2
 
@@ -66,6 +67,11 @@ def build_import(site: SiteDriver, row_count: int = 1) -> Example:
         query={"siteId": site.site_id, "dryRun": True},
         file=("staff.csv", f"Number,Name,Department\n{rows}".encode()),
     )
+
+
+def build_running_roll_call(site: SiteDriver) -> Example:
+    site.create_roll_call()
+    return Example(site.site_id)
 
 
 EXAMPLES: dict[str, Callable[[SiteDriver], Example]] = {
@@ -161,6 +167,12 @@ EXAMPLES: dict[str, Callable[[SiteDriver], Example]] = {
     ),
     "POST /invitations/{id}/resend": lambda site: Example(site.create_invitation()["id"]),
     "POST /invitations/{id}/cancel": lambda site: Example(site.create_invitation()["id"]),
+    "POST /invitations/{id}/erasure": lambda site: Example(site.create_invitation()["id"]),
+    "GET /sites/{id}/presence": lambda site: Example(site.site_id),
+    "GET /sites/{id}/roll-call-marks": build_running_roll_call,
+    "PUT /roll-calls/{id}": lambda site: Example(str(uuid4()), body=site.build_roll_call()),
+    "GET /roll-calls": build_site_query,
+    "GET /roll-calls/{id}": lambda site: Example(site.create_roll_call()),
     "POST /photos": lambda _: Example(file=("photo.jpg", PHOTO)),
     "GET /photos/{photoKey}": lambda site: Example(site.create_visitor_photo()),
 }

@@ -11,6 +11,7 @@ from app.core.face_vectors import encode_face_vector
 from app.core.runtime import Runtime
 from app.core.site_time import get_site_date
 from app.mail.models import OutboxMail
+from app.roll_calls.schemas import MAX_MARK_COUNT
 from harness.samples import (
     MODEL_ID,
     PASSWORD,
@@ -132,6 +133,33 @@ class SiteDriver:
 
     def create_invitation(self) -> Json:
         return self.post_json("/invitations", self.admin_token, self.build_invitation())
+
+    def build_roll_call(self, mark_count: int = 1) -> Json:
+        """Return the start of a separate roll call of everyone who is present."""
+        headers = build_auth_headers(self.admin_token)
+        response = self.client.get(f"/sites/{self.site_id}/presence", headers=headers)
+        presence = response.raise_for_status().json()
+        people = [{"id": person["id"], "kind": person["kind"]} for person in presence["people"]]
+        now = self.now.isoformat()
+        return {
+            "siteId": self.site_id,
+            "sentAt": now,
+            "startedAt": now,
+            "previousId": presence["rollCall"] and presence["rollCall"]["id"],
+            "people": people,
+            "marks": [
+                {"id": str(uuid4()), "person": person, "markedAt": now, "isRetracted": False}
+                for person in people[:mark_count]
+            ],
+        }
+
+    def create_roll_call(self) -> str:
+        response = self.client.put(
+            f"/roll-calls/{uuid4()}",
+            json=self.build_roll_call(MAX_MARK_COUNT),
+            headers=build_auth_headers(self.admin_token),
+        )
+        return str(response.raise_for_status().json()["id"])
 
     def create_visitor_photo(self) -> str:
         headers = build_auth_headers(self.terminal_token)

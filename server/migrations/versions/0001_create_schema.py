@@ -229,6 +229,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
     )
     op.create_table(
+        "roll_call_parts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_id", sa.Uuid(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_by", sa.Uuid(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_by", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_roll_call_parts_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_roll_call_parts")),
+    )
+    op.create_index(
+        op.f("ix_roll_call_parts_site_id"), "roll_call_parts", ["site_id"], unique=False
+    )
+    op.create_table(
         "superseded_agreements",
         sa.Column("site_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -434,6 +450,58 @@ def upgrade() -> None:
         op.f("ix_punches_site_id_listed_at"), "punches", ["site_id", "listed_at"], unique=False
     )
     op.create_table(
+        "roll_call_entries",
+        sa.Column("part_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "employee",
+                "visitor",
+                name="person_kind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "onSite",
+                "waiting",
+                "possiblyOnSite",
+                name="presence_status",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["part_id"], ["roll_call_parts.id"], name=op.f("fk_roll_call_entries_part_id")
+        ),
+        sa.PrimaryKeyConstraint("part_id", "person_id", name=op.f("pk_roll_call_entries")),
+    )
+    op.create_table(
+        "roll_call_marks",
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("part_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("marked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("marked_by", sa.Uuid(), nullable=False),
+        sa.Column("is_retracted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["part_id"], ["roll_call_parts.id"], name=op.f("fk_roll_call_marks_part_id")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_roll_call_marks_site_id")),
+        sa.PrimaryKeyConstraint("site_id", "id", name=op.f("pk_roll_call_marks")),
+    )
+    op.create_index(
+        op.f("ix_roll_call_marks_part_id"), "roll_call_marks", ["part_id"], unique=False
+    )
+    op.create_table(
         "punch_corrections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -591,12 +659,15 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("visits")
     op.drop_table("punch_corrections")
+    op.drop_table("roll_call_marks")
+    op.drop_table("roll_call_entries")
     op.drop_table("punches")
     op.drop_table("invitations")
     op.drop_table("face_templates")
     op.drop_table("visitors")
     op.drop_table("terminals")
     op.drop_table("superseded_agreements")
+    op.drop_table("roll_call_parts")
     op.drop_table("photos")
     op.drop_table("password_resets")
     op.drop_table("login_sessions")

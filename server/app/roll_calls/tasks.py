@@ -1,3 +1,0 @@
-from app.core.sweeps import Sweep
-
-SWEEPS: list[Sweep] = []
