@@ -11,6 +11,7 @@ export const addTagTypes = [
   "timesheets",
   "visits",
   "invitations",
+  "rollCalls",
   "photos",
   "audit",
 ] as const;
@@ -618,7 +619,10 @@ const injectedRtkApi = api
           params: {
             siteId: queryArg.siteId,
             status: queryArg.status,
+            excludeUsed: queryArg.excludeUsed,
+            search: queryArg.search,
             startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
@@ -656,6 +660,60 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["invitations"],
       }),
+      eraseInvitee: build.mutation<EraseInviteeApiResponse, EraseInviteeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invitations/${encodeURIComponent(String(queryArg.id))}/erasure`,
+            method: "POST",
+          }),
+          invalidatesTags: ["invitations"],
+        },
+      ),
+      getPresence: build.query<GetPresenceApiResponse, GetPresenceApiArg>({
+        query: (queryArg) => ({
+          url: `/sites/${encodeURIComponent(String(queryArg.id))}/presence`,
+        }),
+        providesTags: ["rollCalls"],
+      }),
+      getLatestMarks: build.query<
+        GetLatestMarksApiResponse,
+        GetLatestMarksApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sites/${encodeURIComponent(String(queryArg.id))}/roll-call-marks`,
+        }),
+        providesTags: ["rollCalls"],
+      }),
+      updateRollCall: build.mutation<
+        UpdateRollCallApiResponse,
+        UpdateRollCallApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/roll-calls/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.rollCallUpdate,
+        }),
+        invalidatesTags: ["rollCalls"],
+      }),
+      getRollCall: build.query<GetRollCallApiResponse, GetRollCallApiArg>({
+        query: (queryArg) => ({
+          url: `/roll-calls/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["rollCalls"],
+      }),
+      listRollCalls: build.query<ListRollCallsApiResponse, ListRollCallsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/roll-calls`,
+            params: {
+              siteId: queryArg.siteId,
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["rollCalls"],
+        },
+      ),
       uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
         query: (queryArg) => ({
           url: `/photos`,
@@ -1052,8 +1110,12 @@ export type ListInvitationsApiResponse =
 export type ListInvitationsApiArg = {
   siteId: string;
   status?: InvitationStatus | null;
-  /** Defaults to today */
+  excludeUsed?: boolean;
+  /** Name or company */
+  search?: string;
+  /** Defaults to today when there is no `search` */
   startDate?: string | null;
+  endDate?: string | null;
   /** `nextCursor` of the previous page */
   cursor?: string | null;
   limit?: number;
@@ -1072,6 +1134,39 @@ export type CancelInvitationApiResponse =
   /** status 200 Successful Response */ InvitationResponse;
 export type CancelInvitationApiArg = {
   id: string;
+};
+export type EraseInviteeApiResponse = unknown;
+export type EraseInviteeApiArg = {
+  id: string;
+};
+export type GetPresenceApiResponse =
+  /** status 200 Successful Response */ PresenceResponse;
+export type GetPresenceApiArg = {
+  id: string;
+};
+export type GetLatestMarksApiResponse =
+  /** status 200 Successful Response */ LatestMarksResponse;
+export type GetLatestMarksApiArg = {
+  id: string;
+};
+export type UpdateRollCallApiResponse =
+  /** status 200 Successful Response */ RollCallReceipt;
+export type UpdateRollCallApiArg = {
+  id: string;
+  rollCallUpdate: RollCallUpdate;
+};
+export type GetRollCallApiResponse =
+  /** status 200 Successful Response */ RollCallResponse;
+export type GetRollCallApiArg = {
+  id: string;
+};
+export type ListRollCallsApiResponse =
+  /** status 200 Successful Response */ RollCallPage;
+export type ListRollCallsApiArg = {
+  siteId: string;
+  /** `nextCursor` of the previous page */
+  cursor?: string | null;
+  limit?: number;
 };
 export type UploadPhotoApiResponse =
   /** status 201 Successful Response */ PhotoResponse;
@@ -1771,6 +1866,97 @@ export type InvitationPage = {
   items: InvitationResponse[];
   nextCursor: string | null;
 };
+export type PersonKind = "employee" | "visitor";
+export type PresenceStatus = "onSite" | "waiting" | "possiblyOnSite";
+export type PresentPerson = {
+  /** The id of an employee or of a visit. */
+  id: string;
+  kind: PersonKind;
+  status: PresenceStatus;
+  /** Null when deleted, erased or not yet uploaded. */
+  name: string | null;
+  /** The department or the company. */
+  affiliation: string | null;
+  hostName: string | null;
+  phone: string | null;
+};
+export type MarkResponse = {
+  id: string;
+  personId: string;
+  markedAt: string;
+  markedByName: string;
+};
+export type RollCallResponse = {
+  id: string;
+  /** The merged starts, oldest first. Send marks to the last, and the end to all. */
+  partIds: string[];
+  startedAt: string;
+  startedByName: string;
+  endedAt: string | null;
+  endedByName: string | null;
+  isRunning: boolean;
+  people: PresentPerson[];
+  /** The unretracted marks, oldest first. */
+  marks: MarkResponse[];
+};
+export type PresenceResponse = {
+  siteId: string;
+  /** Changes when a roll call starts, ends or gains a person. */
+  revision: number;
+  serverTime: string;
+  people: PresentPerson[];
+  laggingTerminalLabels: string[];
+  /** The latest, for 12 hours. */
+  rollCall: RollCallResponse | null;
+};
+export type LatestMarksResponse = {
+  siteId: string;
+  /** Changes when a roll call starts, ends or gains a person. */
+  revision: number;
+  marks: MarkResponse[];
+};
+export type RollCallReceipt = {
+  id: string;
+};
+export type PersonReference = {
+  /** The id of an employee or of a visit. */
+  id: string;
+  kind: PersonKind;
+};
+export type MarkUpdate = {
+  id: string;
+  person: PersonReference;
+  markedAt: string;
+  /** Permanent. Marking the person again takes a new id. */
+  isRetracted: boolean;
+};
+export type RollCallUpdate = {
+  siteId: string;
+  /** The device's time, by which the others are corrected. */
+  sentAt: string;
+  startedAt: string;
+  /** A finished roll call with which this one must not merge. */
+  previousId?: string | null;
+  endedAt?: string | null;
+  people?: PersonReference[];
+  marks?: MarkUpdate[];
+};
+export type RollCallSummary = {
+  id: string;
+  /** The merged starts, oldest first. Send marks to the last, and the end to all. */
+  partIds: string[];
+  startedAt: string;
+  startedByName: string;
+  endedAt: string | null;
+  endedByName: string | null;
+  isRunning: boolean;
+  personCount: number;
+  safeCount: number;
+};
+export type RollCallPage = {
+  items: RollCallSummary[];
+  nextCursor: string | null;
+};
 export type PhotoResponse = {
   photoKey: string;
 };
@@ -1897,6 +2083,12 @@ export const {
   useLookUpInvitationMutation,
   useResendInvitationMutation,
   useCancelInvitationMutation,
+  useEraseInviteeMutation,
+  useGetPresenceQuery,
+  useGetLatestMarksQuery,
+  useUpdateRollCallMutation,
+  useGetRollCallQuery,
+  useListRollCallsQuery,
   useUploadPhotoMutation,
   useGetPhotoQuery,
   useListAuditEntriesQuery,
