@@ -6,7 +6,8 @@ import type { i18n } from 'i18next';
 
 import { DEFAULT_LANGUAGE } from './languages';
 import type { Language } from './languages';
-import { ENGLISH_RESOURCES } from './locales/en/resources';
+import type { ENGLISH_RESOURCES } from './locales/en/resources';
+import { RESOURCES } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -23,7 +24,7 @@ export function createI18n(language: Language): i18n {
     lng: language,
     fallbackLng: DEFAULT_LANGUAGE,
     defaultNS: 'common',
-    resources: { en: ENGLISH_RESOURCES },
+    resources: RESOURCES,
     initAsync: false,
     interpolation: { escapeValue: false },
   });
