@@ -8,6 +8,7 @@ interface Query {
 export interface ReportQueries<Summary> {
   summaryQuery: Query & { currentData?: Summary };
   pagesQuery: Query & {
+    isError: boolean;
     hasNextPage: boolean;
     isFetchingNextPage: boolean;
     fetchNextPage: () => unknown;

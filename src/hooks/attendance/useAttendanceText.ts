@@ -26,6 +26,10 @@ export function joinDetails(...details: (string | null)[]): string {
   return details.filter(Boolean).join(' · ');
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 export function useAttendanceText(): AttendanceText {
   const { t } = useTranslation('attendance');
   const { timeZone } = useCurrentSite();
@@ -48,9 +52,10 @@ export function useAttendanceText(): AttendanceText {
       if (isCalendarMonth(range)) {
         return formatDate(range.startDate, 'shortMonthYear');
       }
+      const endStyle = countDays(range) > 7 ? 'dayMonthYear' : 'dayMonth';
       return t('period.range', {
-        start: formatDate(range.startDate, 'dayMonth'),
-        end: formatDate(range.endDate, countDays(range) > 7 ? 'dayMonthYear' : 'dayMonth'),
+        start: preventLineBreaks(formatDate(range.startDate, 'dayMonth')),
+        end: preventLineBreaks(formatDate(range.endDate, endStyle)),
       });
     },
   };

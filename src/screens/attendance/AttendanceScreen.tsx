@@ -24,11 +24,6 @@ import { TimesheetView } from './timesheet/TimesheetView';
 const VIEWS = ['day', 'timesheet'] as const;
 
 export function AttendanceScreen(): ReactElement {
-  // The key drops the filters of the previous site.
-  return <SiteAttendance key={useCurrentSite().id} />;
-}
-
-function SiteAttendance(): ReactElement {
   const { t } = useTranslation(['attendance', 'common']);
   const site = useCurrentSite();
   const today = useSiteToday();

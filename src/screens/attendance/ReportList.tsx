@@ -5,6 +5,7 @@ import { ErrorState } from '../../components/feedback/ErrorState';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { ItemList, type ItemListProps } from '../../components/lists/ItemList';
+import { getPagingProps } from '../../components/lists/pagingProps';
 import type { ReportQueries } from '../../hooks/attendance/reportQueries';
 import { useErrorText } from '../../hooks/useErrorText';
 import { RADII } from '../../themes/tokens';
@@ -63,8 +64,7 @@ export function ReportList<Summary, Item>({
           }
           emptyState={items ? emptyState : placeholder}
           onRefresh={refetch}
-          onEndReached={() => pagesQuery.hasNextPage && pagesQuery.fetchNextPage()}
-          isLoadingMore={pagesQuery.isFetchingNextPage}
+          {...getPagingProps(pagesQuery)}
         />
       )}
     </QueryContent>

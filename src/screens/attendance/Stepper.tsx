@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.input,
   },
   // The width does not follow the text, so the arrows stay under the finger while stepping.
-  fixed: { width: 220 },
+  fixed: { width: 236 },
   flexible: { flexGrow: 1, flexBasis: 168 },
   value: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
 }));

@@ -8,6 +8,7 @@ import { QueryContent } from '../../../components/feedback/QueryContent';
 import { SearchField } from '../../../components/inputs/SearchField';
 import { ItemList } from '../../../components/lists/ItemList';
 import { ListRow } from '../../../components/lists/ListRow';
+import { getPagingProps } from '../../../components/lists/pagingProps';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { joinDetails, type NamedEmployee } from '../../../hooks/attendance/useAttendanceText';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
@@ -75,8 +76,7 @@ function EmployeePickerSheet({ onSelect, onClose }: EmployeePickerSheetProps): R
               />
             )}
             emptyState={emptyState}
-            onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
-            isLoadingMore={query.isFetchingNextPage}
+            {...getPagingProps(query)}
           />
         )}
       </QueryContent>
