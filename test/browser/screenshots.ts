@@ -49,3 +49,11 @@ export async function captureState(
   await page.setViewportSize(initialViewport);
   await waitForLayout(page);
 }
+
+/** Returns a function that waits for `text`, and then captures `<area>/<name>`. */
+export function createAreaCapture(area: string) {
+  return async (page: Page, text: string, name: string, sizes?: ScreenSize[]) => {
+    await page.getByText(text).filter({ visible: true }).first().waitFor();
+    await captureState(page, `${area}/${name}`, sizes);
+  };
+}

@@ -16,12 +16,12 @@ const TAGS_BY_EVENT: Record<RealtimeEventName, ApiTag[]> = {
   'site:updated': ['sites', 'punches', 'timesheets'],
   'terminal:updated': ['terminals'],
   'invitation:updated': ['invitations'],
-  'rollCall:updated': [],
+  'rollCall:updated': ['rollCalls'],
 };
 
 /** Refetches what the server reports as changed, until the returned function is called. */
 export function startLiveUpdates(): AppThunk<() => void> {
-  return (dispatch, getState, { transport }) => {
+  return (dispatch, getState, { transport, staffRollCall }) => {
     const staleTags = new Set<ApiTag>();
     let throttleTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -45,8 +45,14 @@ export function startLiveUpdates(): AppThunk<() => void> {
       serverUrl: getState().session.serverUrl,
       transport,
       getToken: () => getState().session.tokens?.accessToken ?? null,
-      onEvent: eventName => markStale(TAGS_BY_EVENT[eventName] ?? []),
-      onConnect: () => markStale(addTagTypes),
+      onEvent(eventName) {
+        markStale(TAGS_BY_EVENT[eventName] ?? []);
+        staffRollCall.handleEvent(eventName);
+      },
+      onConnect() {
+        markStale(addTagTypes);
+        staffRollCall.syncNow();
+      },
       // An authenticated request refreshes an expired token, or ends a revoked session.
       onRefused: () =>
         dispatch(

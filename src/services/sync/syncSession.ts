@@ -12,6 +12,7 @@ import type { SessionContext } from './sessionContext';
 import { createStatusReporter } from './statusReporter';
 import { createSyncLoop, type SyncLoop } from './syncLoop';
 import {
+  attemptStep,
   createTerminalClient,
   NO_CONNECTION_ERROR,
   REVOKED_ERROR_CODE,
@@ -60,19 +61,6 @@ interface SyncSessionOptions extends Omit<SessionContext, 'sendRequest'> {
   onChange(): void;
   onEvent(eventName: TerminalEventName): void;
   onRevoked(): void;
-}
-
-/** Resolves with the step's error, so that one failing route does not block the others. */
-async function attemptStep(runStep: () => Promise<void>): Promise<unknown> {
-  try {
-    await runStep();
-    return null;
-  } catch (error) {
-    if (toApiError(error).code === NO_CONNECTION_ERROR.code) {
-      throw error;
-    }
-    return error;
-  }
 }
 
 /** Keeps one pairing in sync. Records, templates and photos each have a loop of their own. */

@@ -63,6 +63,19 @@ export function getRefusalCode(error: unknown): string {
   return apiError.code;
 }
 
+/** Resolves with the step's error, so that one failing route does not block the others. */
+export async function attemptStep(runStep: () => Promise<void>): Promise<unknown> {
+  try {
+    await runStep();
+    return null;
+  } catch (error) {
+    if (toApiError(error).code === NO_CONNECTION_ERROR.code) {
+      throw error;
+    }
+    return error;
+  }
+}
+
 /** An item leaves the queue only when the response names it. */
 export function assertAcknowledged(responseId: string | undefined, expectedId: string): void {
   if (responseId !== expectedId) {
