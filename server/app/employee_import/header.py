@@ -72,8 +72,10 @@ def find_table_header(table: Table) -> Header | None:
     return max(headers, key=rank_header, default=None)
 
 
-def rank_header(header: Header) -> tuple[bool, int]:
-    return header.is_complete, len(header.headings_by_field)
+def rank_header(header: Header) -> tuple[bool, int, int]:
+    # In a header of two rows, "First" and "Last" outrank the "Name" above them.
+    column_count = sum(map(len, header.headings_by_field.values()))
+    return header.is_complete, len(header.headings_by_field), column_count
 
 
 def parse_header(table: Table, row_number: int, cells: Row) -> Header:

@@ -42,13 +42,14 @@ class InvalidRowError(Exception):
 
 def parse_rows(header: Header) -> list[ParsedRow]:
     indexes_by_field = {name: header.get_column_indexes(name) for name in LAYOUTS_BY_FIELD}
+    header_values = read_values(header.cells, indexes_by_field)
     numbered_rows = enumerate(header.table.read_rows(), start=1)
     rows: list[ParsedRow] = []
     for row_number, cells in islice(numbered_rows, header.row_number, None):
-        values = {name: join_cells(cells, indexes) for name, indexes in indexes_by_field.items()}
+        values = read_values(cells, indexes_by_field)
         is_empty = all(value == "" for value in values.values())
-        # Paged reports repeat the header.
-        if not is_empty and cells != header.cells:
+        # Paged reports repeat the header, as do headings that are merged over two rows.
+        if not is_empty and values != header_values:
             has_extra_cells = header.table.is_delimited and any(cells[len(header.cells) :])
             rows.append(parse_row(row_number, values, has_extra_cells=has_extra_cells))
         if len(rows) > MAX_ROW_COUNT or row_number > MAX_ROW_NUMBER:
@@ -57,6 +58,10 @@ def parse_rows(header: Header) -> list[ParsedRow]:
         raise SpreadsheetError("emptyFile", "file has no rows below its header")
     mark_repeated_numbers(rows)
     return rows
+
+
+def read_values(cells: Row, indexes_by_field: dict[str, list[int]]) -> dict[str, str | None]:
+    return {name: join_cells(cells, indexes) for name, indexes in indexes_by_field.items()}
 
 
 def join_cells(cells: Row, column_indexes: list[int]) -> str | None:

@@ -6,10 +6,11 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from itertools import islice
 
-from openpyxl import load_workbook
+from openpyxl.reader.excel import ExcelReader
 from openpyxl.worksheet._read_only import ReadOnlyWorksheet
 
 from app.employee_import.errors import SpreadsheetError
+from app.employee_import.merged_cells import MergedRanges, fill_merged_cells, read_merged_ranges
 
 MAX_EXPANDED_BYTES = 40 * 1024 * 1024
 MAX_COLUMN_COUNT = 256
@@ -24,12 +25,16 @@ PLAIN_FORMAT = re.compile(r"(General|@|#|(#,##)?0(\.0+)?)(_.)?(;.*)?", re.IGNORE
 @dataclass(frozen=True)
 class SheetTable:
     sheet: ReadOnlyWorksheet
+    merged_ranges: MergedRanges
     is_delimited = False
 
     def read_first_rows(self, row_count: int) -> list[list[str | None]]:
         return list(islice(self.read_rows(), row_count))
 
     def read_rows(self) -> Iterator[list[str | None]]:
+        return fill_merged_cells(self.read_stored_rows(), self.merged_ranges)
+
+    def read_stored_rows(self) -> Iterator[list[str | None]]:
         # Some exporters declare a smaller range than they fill, which would drop rows.
         self.sheet.reset_dimensions()
         with translate_workbook_errors():
@@ -46,10 +51,14 @@ def open_sheet_tables(content: bytes) -> list[SheetTable]:
         detail = f"file expands to {expanded_bytes} bytes; the limit is {MAX_EXPANDED_BYTES}"
         raise SpreadsheetError("workbookTooLarge", detail)
     with translate_workbook_errors():
-        workbook = load_workbook(
-            io.BytesIO(content), read_only=True, data_only=True, keep_links=False
-        )
-    return [SheetTable(sheet) for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+        reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+        reader.read()
+        paths_by_title = {sheet.name: link.target for sheet, link in reader.parser.find_sheets()}
+        return [
+            SheetTable(sheet, read_merged_ranges(reader.archive.open(paths_by_title[sheet.title])))
+            for sheet in reader.wb.worksheets
+            if sheet.sheet_state == "visible"
+        ]
 
 
 @contextmanager

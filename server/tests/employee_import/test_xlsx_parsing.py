@@ -117,3 +117,49 @@ def test_unreadable_workbook_is_refused(content):
         parse_staff_list(content)
 
     assert raised.value.code == "unsupportedFile"
+
+
+def parse_merged_sheet(rows, *merged_ranges):
+    workbook = create_workbook(rows)
+    for merged_range in merged_ranges:
+        workbook.active.merge_cells(merged_range)
+    return parse_values(save_workbook(workbook))
+
+
+def test_merged_department_applies_to_each_of_its_rows():
+    rows = [["Number", "Name", "Department"], [1, "Ana", "Sales"], [], [2, "Ben"], [3, "Chen"]]
+
+    assert parse_merged_sheet(rows, "C2:C4") == [
+        ("1", "Ana", "Sales", None, None),
+        ("2", "Ben", "Sales", None, None),
+        ("3", "Chen", None, None, None),
+    ]
+
+
+def test_number_merged_over_two_people_is_a_row_error():
+    values = parse_merged_sheet([["Number", "Name"], [1, "Ana"], [None, "Ben"]], "A2:A3")
+
+    assert values[1] == ("1", "Ben", None, None, "numberRepeated")
+
+
+def test_subheading_merged_across_columns_is_a_row_error():
+    values = parse_merged_sheet([["Number", "Name"], ["Sales"]], "A2:B2")
+
+    assert values == [("Sales", None, None, None, "nameMissing")]
+
+
+@pytest.mark.parametrize(
+    ("rows", "merged_ranges"),
+    [
+        ([["Number", "Name"], [None, "First", "Last"], [1, "Ana", "Gil"]], ["A1:A2", "B1:C1"]),
+        ([["Number", "Name", "Dates"], [None, None, "Start"], [1, "Ana Gil"]], ["A1:A2", "B1:B2"]),
+    ],
+)
+def test_header_of_two_rows_is_read(rows, merged_ranges):
+    assert parse_merged_sheet(rows, *merged_ranges) == [("1", "Ana Gil", None, None, None)]
+
+
+def test_range_of_the_largest_size_is_not_expanded():
+    merged_xml = b'</sheetData><mergeCells><mergeCell ref="C1:XFD1048576"/></mergeCells>'
+
+    assert parse_values(replace_sheet_xml(b"</sheetData>", merged_xml)) == EXPECTED_VALUES
