@@ -103,6 +103,22 @@ def read_page(
     return split_page(rows, limit, lambda row: (row.search_text, row.id))
 
 
-def list_departments(session: Session, site_id: UUID) -> list[str]:
-    statement = select(col(Employee.department)).distinct().where(build_employee_filter(site_id))
+def list_departments(
+    session: Session, site_id: UUID, excluded_employee_id: UUID | None = None
+) -> list[str]:
+    statement = (
+        select(col(Employee.department))
+        .distinct()
+        .where(build_employee_filter(site_id), col(Employee.id) != excluded_employee_id)
+    )
     return sorted(filter(None, session.scalars(statement)), key=str.casefold)
+
+
+def resolve_department(
+    session: Session, site_id: UUID, department: str, excluded_employee_id: UUID | None = None
+) -> str:
+    """Return the site's spelling of `department`, so that "sales" does not split "Sales"."""
+    stored_names = list_departments(session, site_id, excluded_employee_id)
+    return next(
+        (name for name in stored_names if name.casefold() == department.casefold()), department
+    )

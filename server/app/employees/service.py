@@ -13,6 +13,8 @@ from app.core.database import get_constraint_name
 from app.core.errors import ConflictError, InvalidInputError, NotFoundError
 from app.core.search import build_search_text
 from app.employees.models import UNIQUE_NUMBER_INDEX, Employee, FaceTemplate
+from app.employees.note_erasure import erase_own_notes, redact_colleague_notes
+from app.employees.queries import resolve_department
 from app.employees.schemas import EmployeeCreate, EmployeeUpdate
 from app.invitations.models import Invitation
 from app.mail.service import cancel_mail
@@ -45,7 +47,9 @@ def get_employee(
 def create_employee(
     session: Session, admin: AppUser, request: EmployeeCreate, now: datetime
 ) -> Employee:
-    get_site(session, admin, request.site_id)
+    site = get_site(session, admin, request.site_id)
+    if request.department:
+        request.department = resolve_department(session, site.id, request.department)
     employee = Employee(
         **request.model_dump(exclude={"templates", "model_id"}),
         search_text=build_search_text(request.name, request.number, request.department),
@@ -66,6 +70,10 @@ def update_employee(
 ) -> Employee:
     employee = get_employee(session, admin, employee_id, for_update=True)
     check_enrolment(employee, request)
+    if request.department:
+        request.department = resolve_department(
+            session, employee.site_id, request.department, excluded_employee_id=employee.id
+        )
     changes = apply_changes(employee, get_column_values(request), personal_fields=PERSONAL_FIELDS)
     employee.search_text = build_search_text(employee.name, employee.number, employee.department)
     with translate_number_conflict(f"number {employee.number!r} is in use at this site"):
@@ -85,6 +93,8 @@ def update_employee(
 def delete_employee(session: Session, admin: AppUser, employee_id: UUID, now: datetime) -> None:
     """Erase the person. The row keeps the number and department for payroll."""
     employee = get_employee(session, admin, employee_id, for_update=True)
+    erase_own_notes(session, employee)
+    redact_colleague_notes(session, employee)
     employee.name = employee.email = employee.pin_hash = None
     employee.search_text = build_search_text(employee.number, employee.department)
     employee.active = False
