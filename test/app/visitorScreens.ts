@@ -1,10 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { STORE_IDS } from '../../src/services/terminal/terminalStores';
 import { fillField, pressButton } from './interactions';
 import { advanceTime } from './kioskActions';
 import { type KioskOptions, renderKiosk } from './renderKiosk';
-import type { TestDevice } from './testDevice';
 
 export const VISITOR_PERSON_NUMBER = 7;
 export const CAPTURE_MS = 1500;
@@ -62,11 +60,4 @@ export async function submitCheckIn() {
 export async function acceptAndSubmit() {
   toggleCheckbox(AGREEMENT_LABEL);
   await submitCheckIn();
-}
-
-export function failQueueWrites(device: TestDevice) {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-  jest.spyOn(device.storage.openStore(STORE_IDS.queue), 'set').mockImplementation(() => {
-    throw new Error('No space left on device');
-  });
 }

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: RADII.full,
   },
-  kioskChip: { minHeight: TOUCH_TARGET.kiosk, paddingHorizontal: 24 },
+  kioskChip: { minHeight: TOUCH_TARGET.kiosk, paddingHorizontal: 20 },
 });

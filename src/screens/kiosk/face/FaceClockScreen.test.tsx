@@ -6,9 +6,9 @@ import { createScriptedTemplates } from '../../../../dev/standIns/camera/scripte
 import { pressButton } from '../../../../test/app/interactions';
 import { advanceTime, queryKioskHome } from '../../../../test/app/kioskActions';
 import { type KioskOptions, renderKiosk } from '../../../../test/app/renderKiosk';
+import { failQueueWrites } from '../../../../test/app/storageFaults';
 import type { RecentPunch } from '../../../redux/api/generatedApi';
 import { MODEL_ID } from '../../../services/face/faceVector';
-import { STORE_IDS } from '../../../services/terminal/terminalStores';
 
 const EMPLOYEE = 1;
 const STRANGER = 2;
@@ -99,10 +99,7 @@ describe('a recognised employee', () => {
 
   test('is told when full storage prevents the punch', async () => {
     const { device } = await renderEnrolledKiosk();
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-    jest.spyOn(device.storage.openStore(STORE_IDS.queue), 'set').mockImplementation(() => {
-      throw new Error('No space left on device');
-    });
+    failQueueWrites(device);
 
     await runFaceClock();
 

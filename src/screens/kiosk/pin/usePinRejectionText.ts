@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLockText } from '../../../hooks/kiosk/useLockText';
 import type { PinRejection } from '../../../services/pin/pinChecks';
 
 export function usePinRejectionText(
@@ -7,10 +8,11 @@ export function usePinRejectionText(
   rejection: PinRejection | null,
 ): string | undefined {
   const { t } = useTranslation('kiosk');
+  const getLockText = useLockText();
   if (rejection === null) {
     return undefined;
   }
   return rejection.status === 'locked'
-    ? t('pin.locked', { count: Math.ceil(rejection.remainingMs / 60_000) })
+    ? getLockText(rejection)
     : t(`${prompt}.wrongPin`, { count: rejection.remainingTryCount });
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -30,6 +30,7 @@ export function AgreementStep({
   const { isTablet, gutter } = useLayoutSize();
   const { organisationName, agreementText, agreementVersion } = useKioskSite();
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
   const isAccepted = acceptedVersion === agreementVersion;
   const padding = isTablet ? 24 : 16;
 
@@ -51,7 +52,13 @@ export function AgreementStep({
           <Badge tone="neutral" label={t('agreement.version', { version: agreementVersion })} />
         </View>
         <Divider />
-        <ScrollView key={agreementVersion} persistentScrollbar contentContainerStyle={{ padding }}>
+        <ScrollView
+          key={agreementVersion}
+          ref={scrollRef}
+          persistentScrollbar
+          onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
+          contentContainerStyle={{ padding }}
+        >
           <Text variant={isTablet ? 'lead' : 'body'}>{agreementText}</Text>
         </ScrollView>
       </Card>

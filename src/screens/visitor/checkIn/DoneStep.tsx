@@ -41,9 +41,9 @@ export function DoneStep({ receipt, onDone }: DoneStepProps): ReactElement {
   );
 
   return (
-    <View style={styles.step}>
+    <View style={[styles.step, { paddingBottom: gutter }]}>
       <CheckInProgress step="done" />
-      <ScrollColumn isCentered contentStyle={{ paddingBottom: gutter }}>
+      <ScrollColumn isCentered contentStyle={styles.content}>
         <View
           style={[
             styles.layout,
@@ -89,18 +89,19 @@ export function DoneStep({ receipt, onDone }: DoneStepProps): ReactElement {
             </View>
             {isLandscape && doneButton}
           </View>
-          <Entrance initialOffsetY={32} style={styles.pass}>
+          <Entrance initialOffsetY={32} style={styles.passColumn}>
             <VisitPass receipt={receipt} />
           </Entrance>
-          {!isLandscape && doneButton}
         </View>
       </ScrollColumn>
+      {!isLandscape && <View style={styles.passColumn}>{doneButton}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   step: { flex: 1, alignSelf: 'center', gap: 16, width: '100%', maxWidth: 940 },
+  content: { paddingBottom: 0 },
   layout: { alignItems: 'center', gap: 16 },
   tabletLayout: { gap: 28 },
   landscapeLayout: { flexDirection: 'row', justifyContent: 'space-between', gap: 64 },
@@ -110,6 +111,6 @@ const styles = StyleSheet.create({
   phoneTitle: { fontSize: 24, lineHeight: 34 },
   tabletTitle: { fontSize: 48, lineHeight: 62 },
   notes: { gap: 8, maxWidth: '100%', paddingBottom: 8 },
-  pass: { width: '100%', maxWidth: 392 },
+  passColumn: { alignSelf: 'center', width: '100%', maxWidth: 392 },
   doneButton: { minWidth: 220 },
 });

@@ -16,6 +16,7 @@ import { useLayoutSize } from '../../../themes/useLayoutSize';
 
 /** A visit code fits the smallest QR symbol. Whole points per module keep its edges sharp. */
 const QR_MODULE_COUNT = 21;
+const MAX_LARGE_NAME_LENGTH = 24;
 
 export function VisitPass({ receipt }: { receipt: CheckInReceipt }): ReactElement {
   const { t } = useTranslation('visitor');
@@ -30,7 +31,11 @@ export function VisitPass({ receipt }: { receipt: CheckInReceipt }): ReactElemen
     <Card style={[styles.pass, isTablet && styles.tabletPass]}>
       <Avatar name={name} photoUri={photoUri} size={isTablet ? 112 : 64} />
       <View style={styles.section}>
-        <Text variant={isTablet ? 'title' : 'heading'} align="center" numberOfLines={3}>
+        <Text
+          variant={isTablet && name.length <= MAX_LARGE_NAME_LENGTH ? 'title' : 'heading'}
+          align="center"
+          numberOfLines={3}
+        >
           {name}
         </Text>
         <Text

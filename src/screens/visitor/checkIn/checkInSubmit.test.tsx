@@ -4,6 +4,7 @@ import { FakeApiError } from '../../../../dev/fakeApi/fakeRouter';
 import { FAKE_KIOSK_EMPLOYEE, FAKE_VISIT_CODE } from '../../../../dev/fakeApi/kioskRoutes';
 import { pressButton } from '../../../../test/app/interactions';
 import { advanceTime } from '../../../../test/app/kioskActions';
+import { failQueueWrites } from '../../../../test/app/storageFaults';
 import { createTestDevice } from '../../../../test/app/testDevice';
 import {
   acceptAndSubmit,
@@ -11,7 +12,6 @@ import {
   advanceToPhotoStep,
   AGREEMENT_LABEL,
   FACE_CONSENT_LABEL,
-  failQueueWrites,
   renderVisitorMenu,
   selectHost,
   submitCheckIn,

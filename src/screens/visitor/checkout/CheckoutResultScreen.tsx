@@ -1,52 +1,31 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/buttons/Button';
 import { SplitSummary } from '../../../components/display/SplitSummary';
 import { KioskMessage } from '../../../components/feedback/KioskMessage';
 import { Card } from '../../../components/layout/Card';
 import { KioskScreen } from '../../../components/layout/KioskScreen';
-import { useReturnHome } from '../../../hooks/kiosk/useReturnHome';
 import { useKioskSite } from '../../../hooks/terminal/useTerminalState';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import type { CheckoutResult } from '../../../services/visit/visitCheckout';
+import { NotSavedMessage } from '../../kiosk/result/NotSavedMessage';
 import { ReturnCountdown } from '../../kiosk/result/ReturnCountdown';
 
 const CONFIRMATION_MS = 5000;
-const NOT_SAVED_MS = 20_000;
 
 type CheckoutResultParams = { visitorName: string; checkInAt: string; result: CheckoutResult };
 
 export function CheckoutResultScreen({
   route,
 }: StaticScreenProps<CheckoutResultParams>): ReactElement {
-  const { t } = useTranslation(['visitor', 'common']);
+  const { t } = useTranslation('visitor');
   const { formatTime } = useTimeFormat(useKioskSite().timeZone);
-  const returnHome = useReturnHome();
   const { visitorName, checkInAt, result } = route.params;
 
   if (result.status === 'storageFull') {
-    return (
-      <KioskScreen glow={{ x: 0.5, y: 0.3, color: 'dangerTint' }}>
-        <KioskMessage
-          icon={X}
-          color="danger"
-          title={t('checkout.notSaved')}
-          message={t('checkout.storageFull')}
-        >
-          <Button
-            size="kiosk"
-            variant="secondary"
-            label={t('common:actions.close')}
-            onPress={returnHome}
-          />
-          <ReturnCountdown durationMs={NOT_SAVED_MS} color="danger" />
-        </KioskMessage>
-      </KioskScreen>
-    );
+    return <NotSavedMessage title={t('checkout.notSaved')} message={t('checkout.storageFull')} />;
   }
   return (
     <KioskScreen glow={{ x: 0.5, y: 0.3, color: 'neutralTint' }}>

@@ -1,12 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApiError } from '../../../../dev/fakeApi/fakeRouter';
 import { createScriptedTemplates } from '../../../../dev/standIns/camera/scriptedFaces';
 import { fillField, pressButton } from '../../../../test/app/interactions';
 import { advanceTime, queryKioskHome } from '../../../../test/app/kioskActions';
+import { failQueueWrites } from '../../../../test/app/storageFaults';
 import {
   CAPTURE_MS,
-  failQueueWrites,
   renderVisitorMenu,
   VISITOR_PERSON_NUMBER,
 } from '../../../../test/app/visitorScreens';
@@ -32,7 +32,7 @@ async function renderCheckout(fields: Partial<KioskVisit> = {}) {
 
 async function submitCode(code: string) {
   await fillField('Visit code', code);
-  await pressButton('Check out');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Check out' })));
   await advanceTime(200);
 }
 

@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { CameraNotice } from '../../../components/camera/CameraNotice';
-import { IconText } from '../../../components/display/IconText';
+import { Icon } from '../../../components/display/Icon';
+import { Text } from '../../../components/text/Text';
 import type { CameraAccess } from '../../../hooks/useCameraAccess';
 import { useDevice } from '../../../hooks/useServices';
 import { createThemedStyles } from '../../../themes/createThemedStyles';
@@ -48,6 +49,10 @@ export function QrScanner({ cameraAccess, onQrCode }: QrScannerProps): ReactElem
         {status === 'ready' && isFocused && (
           <camera.View onQrCode={onQrCode} onError={reportError} style={StyleSheet.absoluteFill} />
         )}
+        {/* Without the symbol, the frame around the visitor's face suggests face recognition. */}
+        <View style={styles.symbol}>
+          <Icon icon={QrCode} size={isTablet ? 200 : 112} color="qrBackground" />
+        </View>
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Svg width="100%" height="100%" viewBox="0 0 100 100">
             <Path
@@ -60,7 +65,9 @@ export function QrScanner({ cameraAccess, onQrCode }: QrScannerProps): ReactElem
           </Svg>
         </View>
       </View>
-      <IconText icon={QrCode} text={t('code.scan')} />
+      <Text variant={isTablet ? 'lead' : 'body'} align="center">
+        {t('code.scan')}
+      </Text>
     </View>
   );
 }
@@ -73,6 +80,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.kioskAction,
     backgroundColor: colors.input,
     overflow: 'hidden',
+  },
+  symbol: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.qrForeground,
+    opacity: 0.5,
   },
   phoneViewfinder: { width: 240 },
 }));

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLockText } from '../../../hooks/kiosk/useLockText';
 import type { MalformedCode } from '../../../hooks/visitor/useCodeEntry';
 import type { InvitationLookupResult } from '../../../services/visit/invitationLookup';
 import type { VisitLookupResult } from '../../../services/visit/visitCheckout';
-import { usePinRejectionText } from '../../kiosk/pin/usePinRejectionText';
 
 /** The error to show at the code field, if `result` is one. */
 export function useCodeErrorText(
@@ -12,7 +12,7 @@ export function useCodeErrorText(
   example?: string,
 ): string | undefined {
   const { t } = useTranslation('visitor');
-  const lockText = usePinRejectionText('pin', result?.status === 'locked' ? result : null);
+  const getLockText = useLockText();
   switch (result?.status) {
     case 'malformed':
       return t(`${prompt}.malformed`, { example });
@@ -20,7 +20,9 @@ export function useCodeErrorText(
       return t(`${prompt}.${result.isOffline ? 'unknownOffline' : 'unknown'}`);
     case 'closed':
       return t('checkout.closed');
+    case 'locked':
+      return getLockText(result);
     default:
-      return lockText;
+      return undefined;
   }
 }

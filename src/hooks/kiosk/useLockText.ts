@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Locked } from '../../services/pin/lockouts';
+
+export function useLockText(): (lock: Locked) => string {
+  const { t } = useTranslation('kiosk');
+  return lock => t('pin.locked', { count: Math.ceil(lock.remainingMs / 60_000) });
+}
