@@ -109,12 +109,12 @@ test('an employee clocks in on one terminal and out on another', async ({
   // Offline, nothing corrects the clock, so the first punch is two hours old.
   await restartWithClockOffset(entrance, -2 * HOUR_MS);
   await clockByPin(entrance, employee);
-  const refresh = sideDoor.waitForResponse(
-    async response =>
-      response.url().includes('kiosk-data') && (await response.text()).includes('"kind":"in"'),
-  );
   await setOnline(entrance, true);
-  await refresh;
+  await sideDoor.waitForFunction(
+    () => Object.values(localStorage).some(value => value.includes('"kind":"in"')),
+    null,
+    { polling: 100, timeout: 10_000 },
+  );
 
   await clockByPin(sideDoor, employee);
 

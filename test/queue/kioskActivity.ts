@@ -15,7 +15,8 @@ const formatInstant = (column: string) =>
 
 /** No text contains a row's id, so an item stored twice under different ids is also detected. */
 export const ROW_TEXT_QUERY = `
-  SELECT concat_ws(' ', 'punch', employee_id, ${formatInstant('at')}, kind) AS text FROM punches
+  SELECT concat_ws(' ', 'punch', employee_id, ${formatInstant('at')}, kind, terminal_id) AS text
+  FROM punches
   UNION ALL
   SELECT concat_ws(' ', 'photo', employee_id, ${formatInstant('at')})
   FROM punches JOIN photos ON photos.id = photo_key
@@ -50,7 +51,15 @@ export function createKioskActivity(
       return [];
     }
     const { punchId, at, kind } = result;
-    const punch = createConfirmation('punch', punchId, employeeId, at, kind);
+    // Terminals' clocks differ slightly, so a repeat at another one can have the same time.
+    const punch = createConfirmation(
+      'punch',
+      punchId,
+      employeeId,
+      at,
+      kind,
+      String(service.getState().terminalId),
+    );
     return snapshot ? [punch, createConfirmation('photo', punchId, employeeId, at)] : [punch];
   }
 
