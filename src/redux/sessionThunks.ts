@@ -16,7 +16,7 @@ export function startSession({
   accessToken,
   refreshToken,
 }: AuthResponse): AppThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, _getState, { terminal }) => {
     dispatch(tokensReceived({ accessToken, refreshToken }));
     const sites = await dispatch(
       generatedApi.endpoints.listSites.initiate(undefined, {
@@ -24,7 +24,8 @@ export function startSession({
         forceRefetch: true,
       }),
     ).unwrap();
-    dispatch(signedIn({ user, site: sites.items[0] ?? null }));
+    const pairedSite = sites.items.find(site => site.id === terminal.getState().site?.id);
+    dispatch(signedIn({ user, site: pairedSite ?? sites.items[0] ?? null }));
   };
 }
 

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { setOnline } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
 import { openTab, pressButton } from '../browser/interactions';
+import { installPausableTime, runWithTimePaused } from '../browser/pausableTime';
 import { captureState } from '../browser/screenshots';
 
 async function captureSheet(page: Page, buttonName: string | RegExp, stateName: string) {
@@ -25,9 +26,12 @@ test('settings', async ({ openStaffApp }) => {
   await captureSheet(page, 'Sign out', 'sign-out');
 
   await setOnline(page, false);
-  await page.getByRole('switch', { name: 'PIN fallback' }).click();
-  await expect(page.getByText("The setting wasn't saved")).toBeVisible();
-  await captureState(page, 'settings/offline');
+  await installPausableTime(page);
+  await runWithTimePaused(page, async () => {
+    await page.getByRole('switch', { name: 'PIN fallback' }).click();
+    await expect(page.getByText("The setting wasn't saved")).toBeInViewport();
+    await captureState(page, 'settings/offline');
+  });
 
   await pressButton(page, /^Match threshold/);
   await page.getByRole('button', { name: 'Lower' }).click({ clickCount: 4 });

@@ -15,13 +15,22 @@ interface SiteUpdateState {
   errorText: string | undefined;
 }
 
-export function useSiteUpdate(): SiteUpdateState {
+export function useSiteUpdate(onError?: (errorText: string) => void): SiteUpdateState {
   const site = useCurrentSite();
   const getErrorText = useErrorText('settings');
   const [updateSite, { isLoading, error, originalArgs }] = useUpdateSiteMutation();
+
+  async function saveSettings(siteUpdate: SiteUpdate): Promise<boolean> {
+    const result = await updateSite({ id: site.id, siteUpdate });
+    if (result.error) {
+      onError?.(getErrorText(result.error));
+    }
+    return !result.error;
+  }
+
   return {
     site: Object.assign({}, site, isLoading && originalArgs?.siteUpdate),
-    saveSettings: async siteUpdate => !(await updateSite({ id: site.id, siteUpdate })).error,
+    saveSettings,
     isSaving: isLoading,
     errorText: error && getErrorText(error),
   };

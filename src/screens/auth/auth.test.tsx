@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { FAKE_SITE } from '../../../dev/fakeApi/accountRoutes';
 import { createFakeApi } from '../../../dev/fakeApi/createFakeApi';
 import { FakeApiError } from '../../../dev/fakeApi/fakeRouter';
 import { fillField, pressButton } from '../../../test/app/interactions';
 import { renderApp } from '../../../test/app/renderApp';
 import { storeAppState } from '../../../test/app/storedState';
 import { createTestDevice } from '../../../test/app/testDevice';
+import { pairTestDevice } from '../../../test/terminal/pairTestDevice';
 
 async function signIn() {
   await fillField('E-mail', 'maya@example.com');
@@ -26,6 +28,18 @@ describe('sign-in', () => {
     await restartApp();
 
     expect(await screen.findByRole('tab', { name: 'People' })).toBeOnTheScreen();
+  });
+
+  test("a paired tablet opens its own site instead of the organisation's first", async () => {
+    const api = createFakeApi();
+    const device = createTestDevice();
+    await pairTestDevice(api, device);
+    api.accounts.sites.unshift({ ...FAKE_SITE, id: 'site-2', name: 'Airport Depot' });
+    await renderApp({ api, device });
+
+    await signIn();
+
+    expect(await screen.findByText('Harbour Office')).toBeOnTheScreen();
   });
 
   test('bad credentials show an error and keep the e-mail address', async () => {

@@ -43,7 +43,7 @@ export function SettingsScreen(): ReactElement {
             <View style={[styles.column, hasTwoColumns && styles.row]}>
               <View style={columnStyle}>
                 <SiteSection sites={sites} isAdmin={isAdmin} />
-                {isAdmin && <ClockingSection key={site.id} />}
+                {isAdmin && <ClockingSection />}
               </View>
               <View style={columnStyle}>
                 {isAdmin && <OrganisationSection />}

@@ -6,8 +6,9 @@ import { renderSettings } from '../../../test/app/renderSettings';
 
 async function stepThreshold(buttonName: string, stepCount: number) {
   await pressButton(/^Match threshold/);
+  const button = await screen.findByRole('button', { name: buttonName });
   for (let step = 0; step < stepCount; step += 1) {
-    await pressButton(buttonName);
+    fireEvent.press(button);
   }
 }
 
@@ -62,8 +63,8 @@ describe('switches', () => {
 
     fireEvent.press(screen.getByRole('switch', { name: 'PIN fallback' }));
 
-    await screen.findByText("The setting wasn't saved");
-    expect(screen.getByRole('switch', { name: 'PIN fallback' })).toBeChecked();
+    await screen.findByText(/^The setting wasn't saved. No connection/);
+    await waitFor(() => expect(screen.getByRole('switch', { name: 'PIN fallback' })).toBeChecked());
   });
 
   test('turning liveness off names the consequence first', async () => {

@@ -12,6 +12,7 @@ import { QueryContent } from '../../../components/feedback/QueryContent';
 import { ScrollColumn } from '../../../components/layout/ScrollColumn';
 import { TabScreen } from '../../../components/layout/TabScreen';
 import { ItemList } from '../../../components/lists/ItemList';
+import { getPagingProps } from '../../../components/lists/pagingProps';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useCurrentSite } from '../../../hooks/useSession';
@@ -26,11 +27,6 @@ import { NoMatchState } from './NoMatchState';
 
 export function PeopleScreen(): ReactElement {
   const site = useCurrentSite();
-  // The key drops the search and the rows of the previous site.
-  return <SitePeople key={site.id} siteId={site.id} siteName={site.name} />;
-}
-
-function SitePeople({ siteId, siteName }: { siteId: string; siteName: string }): ReactElement {
   const { t } = useTranslation(['people', 'common']);
   const getErrorText = useErrorText('people');
   const navigation = useNavigation();
@@ -39,7 +35,7 @@ function SitePeople({ siteId, siteName }: { siteId: string; siteName: string }):
   const [filter, setFilter] = useState<EmployeeFilter>('all');
   const search = useDebouncedValue(searchText.trim());
   const query = useListEmployeePagesInfiniteQuery(
-    { siteId, search, filter, modelId: MODEL_ID },
+    { siteId: site.id, search, filter, modelId: MODEL_ID },
     LIVE_QUERY_OPTIONS,
   );
   // The previous rows stay while a new search loads, but not when it fails.
@@ -93,7 +89,7 @@ function SitePeople({ siteId, siteName }: { siteId: string; siteName: string }):
   );
 
   return (
-    <TabScreen eyebrow={siteName} title={t('list.title')} actions={actions}>
+    <TabScreen eyebrow={site.name} title={t('list.title')} actions={actions}>
       {!isSiteEmpty && (
         <EmployeeFilters
           searchText={searchText}
@@ -123,8 +119,7 @@ function SitePeople({ siteId, siteName }: { siteId: string; siteName: string }):
                   )
                 }
                 onRefresh={query.refetch}
-                onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
-                isLoadingMore={query.isFetchingNextPage}
+                {...getPagingProps(query)}
               />
             </>
           )

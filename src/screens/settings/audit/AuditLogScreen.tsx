@@ -7,6 +7,7 @@ import { QueryContent } from '../../../components/feedback/QueryContent';
 import { ChipGroup } from '../../../components/inputs/ChipGroup';
 import { StackScreen } from '../../../components/layout/StackScreen';
 import { ItemList } from '../../../components/lists/ItemList';
+import { getPagingProps } from '../../../components/lists/pagingProps';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useCurrentSite } from '../../../hooks/useSession';
 import { useListAuditPagesInfiniteQuery } from '../../../redux/api/auditApi';
@@ -55,8 +56,7 @@ export function AuditLogScreen(): ReactElement {
                 message={t('audit.emptyMessage')}
               />
             }
-            isLoadingMore={query.isFetchingNextPage}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+            {...getPagingProps(query)}
             onRefresh={query.refetch}
           />
         )}

@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../../components/feedback/Banner';
+import { useToast } from '../../../components/feedback/ToastProvider';
 import { SwitchRow } from '../../../components/inputs/SwitchRow';
 import { ListRow } from '../../../components/lists/ListRow';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
@@ -14,7 +14,11 @@ import { ThresholdSheet } from './ThresholdSheet';
 
 export function ClockingSection(): ReactElement {
   const { t } = useTranslation('settings');
-  const { site, saveSettings, isSaving, errorText } = useSiteUpdate();
+  const showToast = useToast();
+  // Unlike a banner in the list, a toast is visible at any scroll position.
+  const { site, saveSettings, isSaving } = useSiteUpdate(reason =>
+    showToast(t('notSaved', { reason }), 'danger'),
+  );
   const [openSheet, setOpenSheet] = useState<'threshold' | 'livenessOff'>();
   const closeSheet = (): void => setOpenSheet(undefined);
 
@@ -50,7 +54,6 @@ export function ClockingSection(): ReactElement {
           onChange={pinFallback => saveSettings({ pinFallback })}
         />
       </SettingsSection>
-      {errorText !== undefined && <Banner message={t('notSaved')} detail={errorText} />}
       {openSheet === 'threshold' && <ThresholdSheet onClose={closeSheet} />}
       {openSheet === 'livenessOff' && (
         <ConfirmSheet
