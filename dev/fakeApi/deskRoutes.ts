@@ -121,4 +121,8 @@ export function addDeskRoutes({ setRoute }: FakeRouter, { visits, invitations }:
   setRoute<InvitationResponse>('POST /invitations/:id/cancel', ({ pathParams }) =>
     Object.assign(getRow(invitations, pathParams.id), { status: 'cancelled' }),
   );
+  setRoute('POST /invitations/:id/erasure', ({ pathParams }) => {
+    invitations.splice(invitations.indexOf(getRow(invitations, pathParams.id)), 1);
+    return null;
+  });
 }

@@ -1,13 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { createFakeVisit } from '../../dev/fakeApi/deskRoutes';
-import type { ScreenSize } from '../../dev/preview/screenSizes';
 import { enterPassport } from '../browser/deskInteractions';
 import { test } from '../browser/fixtures';
 import { openTab, pressButton } from '../browser/interactions';
 import { createLobby } from '../browser/lobby';
 import type { Organisation } from '../browser/organisation';
-import { captureState } from '../browser/screenshots';
+import { captureState, createAreaCapture } from '../browser/screenshots';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Torre';
 const DAY_MINUTES = 24 * 60;
@@ -49,10 +46,7 @@ async function seedDesk(organisation: Organisation) {
   return lobby;
 }
 
-async function captureWhenShown(page: Page, text: string, name: string, sizes?: ScreenSize[]) {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await captureState(page, `desk/${name}`, sizes);
-}
+const captureWhenShown = createAreaCapture('desk');
 
 test('desk states', async ({ organisation, openStaffApp }) => {
   const page = await openStaffApp({ email: (await organisation.createReceptionist()).email });
@@ -165,6 +159,23 @@ for (const size of ['phone', 'tablet'] as const) {
     await captureDetail('Keep invitation', 'invitation-cancel');
   });
 }
+
+test('erasure of someone who never came', async ({ organisation, openStaffApp }) => {
+  const lobby = await createLobby(organisation);
+  await lobby.checkInVisitor({ name: 'Kofi Mensah' });
+  const { id } = await lobby.inviteVisitor('Nia Mensah', { scheduledAt: getInstant(DAY_MINUTES) });
+  await organisation.api.post(`/invitations/${id}/cancel`);
+  const page = await openStaffApp({ size: 'tablet' });
+  await openTab(page, 'Visitors');
+  await pressButton(page, 'Visitor log');
+  await page.getByLabel('Search name, company or host').fill('mensah');
+  await pressButton(page, /Nia Mensah/);
+  await captureWhenShown(page, 'This code no longer works', 'log-invitation');
+  await pressButton(page, 'Erase personal data');
+  await captureWhenShown(page, 'Erase for good', 'invitation-erase', ['tablet']);
+  await pressButton(page, 'Erase for good');
+  await captureWhenShown(page, 'Choose a visit', 'invitation-erased', ['tablet']);
+});
 
 test('invitation form', async ({ organisation, openStaffApp }) => {
   await createLobby(organisation);

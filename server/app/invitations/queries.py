@@ -8,10 +8,11 @@ from sqlmodel import Session, col
 
 from app.core.field_types import Instant
 from app.core.pagination import decode_cursor, split_page
+from app.core.search import build_search_filter
 from app.core.site_time import get_site_date
 from app.employees.models import Employee
 from app.invitations.codes import format_invitation_code
-from app.invitations.models import Invitation
+from app.invitations.models import Invitation, InvitationStatus
 from app.invitations.schemas import InvitationListQuery, InvitationPage, InvitationResponse
 from app.sites.models import Site
 from app.users.models import AppUser
@@ -31,9 +32,16 @@ def list_invitations(
     sort_columns = (col(Invitation.scheduled_at), col(Invitation.id))
     statement = _select_invitations().where(
         col(Invitation.site_id) == site.id,
-        col(Invitation.site_date) >= (query.start_date or get_site_date(now, site.time_zone)),
         col(Invitation.email).is_not(None),
+        build_search_filter(col(Invitation.search_text), query.search),
     )
+    default_start_date = None if query.search else get_site_date(now, site.time_zone)
+    if start_date := query.start_date or default_start_date:
+        statement = statement.where(col(Invitation.site_date) >= start_date)
+    if query.end_date:
+        statement = statement.where(col(Invitation.site_date) <= query.end_date)
+    if query.exclude_used:
+        statement = statement.where(col(Invitation.status) != InvitationStatus.USED)
     if query.status:
         statement = statement.where(col(Invitation.status) == query.status)
     if query.cursor:

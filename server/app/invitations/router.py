@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Query
 
-from app.auth.dependencies import CurrentStaff, CurrentTerminal
+from app.auth.dependencies import CurrentAdmin, CurrentStaff, CurrentTerminal
 from app.core.dependencies import CurrentRuntime, CurrentTime, DatabaseSession
 from app.invitations import queries, service
 from app.invitations.kiosk import KioskInvitation, find_invitation
@@ -74,3 +74,11 @@ def cancel_invitation(
 ) -> InvitationResponse:
     service.cancel_invitation(session, runtime.settings, user, invitation_id, now)
     return queries.read_invitation(session, invitation_id)
+
+
+@router.post("/invitations/{id}/erasure", status_code=204)
+def erase_invitee(
+    invitation_id: InvitationId, admin: CurrentAdmin, session: DatabaseSession, now: CurrentTime
+) -> None:
+    """Erase an unused invitation, and the organisation's others with its name and address."""
+    service.erase_invitee(session, admin, invitation_id, now)

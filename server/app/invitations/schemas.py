@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from app.core.field_types import Email, Instant, Name, OptionalName, SiteDate
+from app.core.field_types import Email, Instant, Name, OptionalName, SearchText, SiteDate
 from app.core.pagination import DEFAULT_PAGE_SIZE, CursorQuery, LimitQuery, Page
 from app.core.schemas import ApiModel
 from app.invitations.models import InvitationStatus
@@ -23,7 +23,12 @@ class InvitationCreate(ApiModel):
 class InvitationListQuery(ApiModel):
     site_id: UUID
     status: InvitationStatus | None = None
-    start_date: SiteDate | None = Field(default=None, description="Defaults to today")
+    exclude_used: bool = False
+    search: SearchText = Field(default="", description="Name or company")
+    start_date: SiteDate | None = Field(
+        default=None, description="Defaults to today when there is no `search`"
+    )
+    end_date: SiteDate | None = None
     cursor: CursorQuery = None
     limit: LimitQuery = DEFAULT_PAGE_SIZE
 

@@ -2,14 +2,17 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, func, select
 
+from app.audit.models import AuditAction
+from app.audit.service import record_audit_entry
 from app.core.errors import ApiError, ConflictError, InvalidInputError, NotFoundError
 from app.core.search import build_search_text
 from app.core.settings import Settings
 from app.core.site_time import get_day_bounds, get_site_date
 from app.employees.models import Employee
 from app.invitations.codes import generate_invitation_code
+from app.invitations.erasure import erase_invitations
 from app.invitations.mail import (
     InvitationMailContext,
     build_cancellation_mail,
@@ -78,6 +81,29 @@ def cancel_invitation(
     _require_upcoming(session, invitation, now)
     invitation.status = InvitationStatus.CANCELLED
     _announce_invitation(session, settings, invitation, now)
+
+
+def erase_invitee(session: Session, admin: AppUser, invitation_id: UUID, now: datetime) -> None:
+    invitation = _lock_invitation(session, admin, invitation_id)
+    if invitation.status == InvitationStatus.USED:
+        detail = f"Invitation {invitation_id} is used, so it is erased with its visit"
+        raise ConflictError("invitationUsed", detail)
+    # The name is compared too, because an assistant's address can receive several people's codes.
+    erase_invitations(
+        session,
+        build_site_filter(admin, col(Invitation.site_id))
+        & (col(Invitation.email) == invitation.email)
+        & (func.lower(Invitation.visitor_name) == func.lower(invitation.visitor_name))
+        & (col(Invitation.status) != InvitationStatus.USED),
+    )
+    record_audit_entry(
+        session,
+        admin,
+        AuditAction.VISITOR_ERASED,
+        now,
+        site_id=invitation.site_id,
+        subject_id=invitation_id,
+    )
 
 
 def redeem_invitation(session: Session, site_id: UUID, invitation_id: UUID, day: date) -> None:

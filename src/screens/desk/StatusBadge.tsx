@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/display/Badge';
-import type { InvitationStatus, VisitStatus } from '../../redux/api/generatedApi';
+import type { VisitStatus } from '../../redux/api/generatedApi';
+import type { InvitationState } from '../../services/desk/invitationState';
 import type { Tone } from '../../themes/theme';
 
-type Status = VisitStatus | InvitationStatus;
+type Status = VisitStatus | InvitationState;
 
 const STATUS_TONES: Record<Status, Tone> = {
   pending: 'warning',
@@ -17,6 +18,7 @@ const STATUS_TONES: Record<Status, Tone> = {
   expected: 'neutral',
   used: 'success',
   cancelled: 'danger',
+  missed: 'warning',
 };
 
 export function StatusBadge({ status }: { status: Status }): ReactElement {

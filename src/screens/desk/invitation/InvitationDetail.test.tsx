@@ -38,3 +38,11 @@ test('cancelling after the visitor has arrived says so', async () => {
 
   expect(await screen.findByText('This visitor has already checked in.')).toBeOnTheScreen();
 });
+
+test('a receptionist is not offered erasure', async () => {
+  await openInvitation();
+
+  await screen.findByText('Invitation code');
+
+  expect(screen.queryByRole('button', { name: 'Erase personal data' })).toBeNull();
+});

@@ -12,24 +12,34 @@ import { useToast } from '../../../components/feedback/ToastProvider';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { Text } from '../../../components/text/Text';
 import { useErrorText } from '../../../hooks/useErrorText';
-import { useCurrentSite } from '../../../hooks/useSession';
+import { useCurrentSite, useCurrentUser } from '../../../hooks/useSession';
+import { useSiteToday } from '../../../hooks/useSiteToday';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import {
   type InvitationResponse,
   useCancelInvitationMutation,
   useResendInvitationMutation,
 } from '../../../redux/api/generatedApi';
+import { getInvitationState } from '../../../services/desk/invitationState';
 import { createThemedStyles } from '../../../themes/createThemedStyles';
 import { RADII } from '../../../themes/tokens';
 import { DetailLayout } from '../DetailLayout';
 import { StatusBadge } from '../StatusBadge';
+import { InviteeErasure } from './InviteeErasure';
 
-export function InvitationDetail({ invitation }: { invitation: InvitationResponse }): ReactElement {
+interface InvitationDetailProps {
+  invitation: InvitationResponse;
+  onErased?: () => void;
+}
+
+export function InvitationDetail({ invitation, onErased }: InvitationDetailProps): ReactElement {
   const { t } = useTranslation('desk');
   const styles = useStyles();
   const showToast = useToast();
   const getErrorText = useErrorText('desk');
   const { formatDateTime } = useTimeFormat(useCurrentSite().timeZone);
+  const isAdmin = useCurrentUser().role === 'admin';
+  const state = getInvitationState(invitation, useSiteToday());
   const [sendResend, resend] = useResendInvitationMutation();
   const [sendCancellation, cancellation] = useCancelInvitationMutation();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
@@ -50,7 +60,7 @@ export function InvitationDetail({ invitation }: { invitation: InvitationRespons
     }
   }
 
-  const footer = invitation.status === 'expected' && (
+  const footer = state === 'expected' && (
     <>
       {emailedAt === null && !resend.error && (
         <Banner tone="warning" message={t('errors.mailNotConfigured')} />
@@ -75,7 +85,7 @@ export function InvitationDetail({ invitation }: { invitation: InvitationRespons
         company={invitation.company}
         purpose={invitation.purpose}
         hostName={invitation.hostName}
-        badges={<StatusBadge status={invitation.status} />}
+        badges={<StatusBadge status={state} />}
         facts={
           <>
             <IconText icon={CalendarClock} text={formatDateTime(invitation.scheduledAt)} />
@@ -91,12 +101,12 @@ export function InvitationDetail({ invitation }: { invitation: InvitationRespons
           <Text
             selectable
             variant="title"
-            style={[styles.code, invitation.status !== 'expected' && styles.invalidCode]}
+            style={[styles.code, state !== 'expected' && styles.invalidCode]}
           >
             {invitation.code}
           </Text>
           <Text variant="caption" color="textMuted" align="center">
-            {t(`invitation.codeHints.${invitation.status}`)}
+            {t(`invitation.codeHints.${state}`)}
           </Text>
         </View>
         <Text variant="caption" color="textMuted" align="center">
@@ -104,6 +114,9 @@ export function InvitationDetail({ invitation }: { invitation: InvitationRespons
             ? t('invitation.invitedBy', { user })
             : t('invitation.invitedByAndSent', { user, time: formatDateTime(emailedAt) })}
         </Text>
+        {isAdmin && state !== 'used' && (
+          <InviteeErasure invitation={invitation} onErased={onErased} />
+        )}
       </DetailLayout>
       {isConfirmingCancel && (
         <ConfirmSheet

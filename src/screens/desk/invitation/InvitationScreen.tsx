@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,16 +13,21 @@ type InvitationScreenProps = StaticScreenProps<{ initialInvitation: InvitationRe
 
 export function InvitationScreen({ route }: InvitationScreenProps): ReactElement {
   const { t } = useTranslation('desk');
+  const navigation = useNavigation();
   const { initialInvitation } = route.params;
   const query = useListAllInvitationsQuery({ siteId: initialInvitation.siteId });
   return (
     <StackScreen title={t('invitation.title')}>
-      <QueryContent query={query} getErrorText={useErrorText('desk')}>
+      <QueryContent
+        query={{ ...query, data: query.data ?? [] }}
+        getErrorText={useErrorText('desk')}
+      >
         {invitations => (
           <InvitationDetail
             invitation={
               invitations.find(({ id }) => id === initialInvitation.id) ?? initialInvitation
             }
+            onErased={() => navigation.goBack()}
           />
         )}
       </QueryContent>

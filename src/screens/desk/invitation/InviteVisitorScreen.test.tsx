@@ -5,6 +5,8 @@ import { FakeApiError } from '../../../../dev/fakeApi/fakeRouter';
 import { fillField, pressButton } from '../../../../test/app/interactions';
 import { renderDesk } from '../../../../test/app/renderDesk';
 
+jest.useFakeTimers();
+
 const CREATE_ROUTE = 'POST /invitations';
 
 async function openFilledForm() {

@@ -1,14 +1,17 @@
 import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionedList } from '../../../components/lists/SectionedList';
+import { type ListSection, SectionedList } from '../../../components/lists/SectionedList';
 import type { ListOptions } from '../../../components/lists/useListProps';
 import { Text } from '../../../components/text/Text';
 import { useVisitText } from '../../../hooks/desk/useVisitText';
 import { useCurrentSite } from '../../../hooks/useSession';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
-import type { VisitResponse } from '../../../redux/api/generatedApi';
+import type { InvitationResponse, VisitResponse } from '../../../redux/api/generatedApi';
+import { type DeskEntry, isVisit } from '../../../services/desk/deskSections';
 import { groupVisitsByDate } from '../../../services/desk/logPeriods';
+import { InvitationRow } from '../invitation/InvitationRow';
 import { PersonRow, type SelectableRowProps } from '../PersonRow';
 import { StatusBadge } from '../StatusBadge';
 
@@ -39,19 +42,22 @@ function LogRow({
 
 interface LogListProps extends ListOptions {
   visits: VisitResponse[];
+  invitations: InvitationResponse[];
   selectedId: string | undefined;
-  onOpen: (visit: VisitResponse) => void;
+  onOpen: (entry: DeskEntry) => void;
 }
 
 export function LogList({
   visits,
+  invitations,
   selectedId,
   onOpen,
   ...listOptions
 }: LogListProps): ReactElement {
+  const { t } = useTranslation('desk');
   const { timeZone } = useCurrentSite();
   const { formatDate } = useTimeFormat(timeZone);
-  const sections = useMemo(
+  const daySections = useMemo(
     () =>
       Array.from(groupVisitsByDate(visits, timeZone), ([date, data]) => ({
         key: date,
@@ -60,15 +66,30 @@ export function LogList({
       })),
     [formatDate, timeZone, visits],
   );
+  const invitationSection = {
+    key: 'invitations',
+    title: t('sections.unusedInvitations'),
+    data: invitations,
+  };
+  const sections: ListSection<DeskEntry>[] =
+    invitations.length > 0 ? [...daySections, invitationSection] : daySections;
+
+  function renderEntry(entry: DeskEntry): ReactElement {
+    const selectionProps = { isSelected: entry.id === selectedId, onPress: () => onOpen(entry) };
+    return isVisit(entry) ? (
+      <LogRow {...selectionProps} visit={entry} />
+    ) : (
+      <InvitationRow {...selectionProps} invitation={entry} isToday={false} />
+    );
+  }
+
   return (
     <SectionedList
       {...listOptions}
       variant="cards"
       sections={sections}
-      getKey={visit => visit.id}
-      renderItem={visit => (
-        <LogRow visit={visit} isSelected={visit.id === selectedId} onPress={() => onOpen(visit)} />
-      )}
+      getKey={entry => entry.id}
+      renderItem={renderEntry}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeVisit } from '../../../../dev/fakeApi/deskRoutes';
+import { createFakeInvitation, createFakeVisit } from '../../../../dev/fakeApi/deskRoutes';
 import { fillField, pressButton } from '../../../../test/app/interactions';
 import { renderDesk } from '../../../../test/app/renderDesk';
 import type { UserRole } from '../../../redux/api/generatedApi';
@@ -95,5 +95,32 @@ test('an admin erases a visitor together with their other visits', async () => {
   expect(await screen.findByRole('heading', { name: 'Erased visitor' })).toBeOnTheScreen();
   expect(api.listRequests('POST /visits/:id/erasure')[0].body).toEqual({
     includeOtherVisits: true,
+  });
+});
+
+describe('someone who was invited but never came', () => {
+  async function openMissedInvitation() {
+    const invitations = [createFakeInvitation('Nia Mensah', { date: '2026-02-20' })];
+    await renderDesk({ role: 'admin', size: 'phone', invitations });
+    fireEvent.press(await screen.findByRole('tab', { name: 'Visitors' }));
+    await pressButton('Visitor log');
+    await fillField('Search name, company or host', 'nia');
+    await pressButton(/Nia Mensah/);
+    await screen.findByText("Didn't arrive");
+  }
+
+  test('cannot be sent the outdated code again', async () => {
+    await openMissedInvitation();
+
+    expect(screen.queryByRole('button', { name: 'Resend' })).toBeNull();
+  });
+
+  test('is no longer found after erasure', async () => {
+    await openMissedInvitation();
+
+    await pressButton('Erase personal data');
+    await pressButton('Erase for good');
+
+    expect(await screen.findByText('No visitors found')).toBeOnTheScreen();
   });
 });

@@ -11,7 +11,8 @@ import { getSearchFields, isVisit } from '../../../services/desk/deskSections';
 import type { DeskEntry, DeskSection } from '../../../services/desk/deskSections';
 import { createSearch } from '../../../services/search/searchText';
 import { CheckoutSheet } from '../visit/CheckoutSheet';
-import { InvitationRow, VisitRow } from './DeskRows';
+import { InvitationRow } from '../invitation/InvitationRow';
+import { VisitRow } from './DeskRows';
 
 /** A shorter list is quicker to scan than to search. */
 const SEARCH_MIN_ENTRY_COUNT = 15;

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/buttons/Button';
 import { Badge } from '../../../components/display/Badge';
-import { usePurposeText } from '../../../hooks/desk/usePurposeText';
 import { useVisitText } from '../../../hooks/desk/useVisitText';
 import { useCorrectedTime } from '../../../hooks/terminal/useCorrectedTime';
 import { useCurrentSite } from '../../../hooks/useSession';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
-import type { InvitationResponse, VisitResponse } from '../../../redux/api/generatedApi';
+import type { VisitResponse } from '../../../redux/api/generatedApi';
 import { PersonRow, type SelectableRowProps } from '../PersonRow';
 import { StatusBadge } from '../StatusBadge';
 
@@ -67,34 +66,6 @@ export function VisitRow({ visit, onCheckOut, ...selectionProps }: VisitRowProps
     <StatusBadge status={visit.status} />
   );
   return <PersonRow {...rowProps} trailing={badge} />;
-}
-
-interface InvitationRowProps extends SelectableRowProps {
-  invitation: InvitationResponse;
-  isToday: boolean;
-}
-
-export function InvitationRow({
-  invitation,
-  isToday,
-  ...selectionProps
-}: InvitationRowProps): ReactElement {
-  const { t } = useTranslation('desk');
-  const getPurposeText = usePurposeText();
-  const { formatTime, formatDate } = useTimeFormat(useCurrentSite().timeZone);
-  return (
-    <PersonRow
-      {...selectionProps}
-      name={invitation.visitorName}
-      subtitle={t('row.summary', {
-        subject: invitation.company ?? getPurposeText(invitation.purpose),
-        host: invitation.hostName ?? t('removedHost'),
-      })}
-      trailing={
-        <Badge label={isToday ? formatTime(invitation.scheduledAt) : formatDate(invitation.date)} />
-      }
-    />
-  );
 }
 
 const styles = StyleSheet.create({
