@@ -57,7 +57,7 @@ function createLayerConfig([layer, forbiddenLayers]) {
 }
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', 'server', 'build', 'src/redux/api/generatedApi.ts']),
+  globalIgnores(['android', 'ios', 'server', 'build', 'vendor', 'src/redux/api/generatedApi.ts']),
   javascript.configs.recommended,
   typescript.configs.recommended,
   {

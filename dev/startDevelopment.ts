@@ -31,6 +31,9 @@ Lintel is running. Ctrl-C stops it.
   Admin         ${DEMO_ADMIN.email} / ${DEMO_ADMIN.password}
   Receptionist  ${DEMO_RECEPTIONIST.email} / ${DEMO_RECEPTIONIST.password}
   Kiosk         ${ENROLLED_NAME} by face; employee 1002 with PIN ${DEMO_EMPLOYEE_PIN}
+
+  Android       adb reverse tcp:${ports.api} tcp:${ports.api}
+  iPhone, iPad  restart with UVICORN_HOST=0.0.0.0 npm run dev
 `);
 }
 
