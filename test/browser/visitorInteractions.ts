@@ -77,6 +77,11 @@ export async function submitVisitCode(kiosk: Page, code: string) {
   await pressButton(kiosk, 'Check out');
 }
 
+export async function checkOutByCode(kiosk: Page, code: string) {
+  await submitVisitCode(kiosk, code);
+  await kiosk.getByRole('button', { name: /^Yes, I'm / }).click();
+}
+
 export async function submitInvitationCode(kiosk: Page, code: string) {
   const field = kiosk.getByRole('textbox', { name: 'Invitation code' });
   await field.clear();

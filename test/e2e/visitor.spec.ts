@@ -15,10 +15,10 @@ import {
   acceptAgreement,
   advanceToPhotoStep,
   checkInAtKiosk,
+  checkOutByCode,
   completeCheckIn,
   openVisitorAction,
   submitInvitationCode,
-  submitVisitCode,
 } from '../browser/visitorInteractions';
 
 const CHECKED_OUT_HEADING = "You're checked out";
@@ -78,7 +78,7 @@ test('the desk follows a check-in, its verification and its checkout without a r
 
   await test.step('check out by code', async () => {
     await openVisitorAction(kiosk, 'Check out');
-    await submitVisitCode(kiosk, code);
+    await checkOutByCode(kiosk, code);
     await waitForHeading(kiosk, CHECKED_OUT_HEADING);
 
     await expect(getHeading(desk, 'On site now 0')).toBeVisible();
@@ -209,7 +209,7 @@ test('an invited visitor checks in with the e-mailed QR code, and ends in the lo
   await pressButton(kiosk, 'Done');
   await verifyVisitor(desk);
   await openVisitorAction(kiosk, 'Check out');
-  await submitVisitCode(kiosk, code);
+  await checkOutByCode(kiosk, code);
 
   await pressButton(desk, 'Visitor log');
   await desk.getByRole('searchbox').fill('mensah');

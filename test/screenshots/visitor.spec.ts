@@ -11,6 +11,7 @@ import {
   acceptAgreement,
   advanceToPhotoStep,
   capturePhoto,
+  checkOutByCode,
   fillDetails,
   openVisitorAction,
   selectHost,
@@ -155,12 +156,16 @@ test('checkout', async ({ lobby }) => {
   await pressButton(page, 'Use my visit code');
   await captureScreen('checkout', 'Ready to leave?', ALL_SIZES);
 
-  await page.evaluate(() => window.preview.setStorageFull(true));
   await submitVisitCode(page, code);
+  await captureScreen('checkout-confirm', 'Is this your visit?', ALL_SIZES);
+  await pressButton(page, "No, that's not me");
+
+  await page.evaluate(() => window.preview.setStorageFull(true));
+  await checkOutByCode(page, code);
   await captureScreen('checkout-not-saved', 'Your checkout was not saved');
   await page.evaluate(() => window.preview.setStorageFull(false));
   await openVisitorAction(page, 'Check out');
-  await submitVisitCode(page, code);
+  await checkOutByCode(page, code);
   await captureScreen('checked-out', "You're checked out");
 
   await openVisitorAction(page, 'Check out');

@@ -12,7 +12,7 @@ interface AvatarProps {
   shape?: 'circle' | 'square';
 }
 
-function getInitials(name: string): string {
+export function getInitials(name: string): string {
   // Array.from splits by code point, so a surrogate pair stays whole.
   const letters = name
     .trim()

@@ -4,12 +4,21 @@ import type { KioskVisit } from '../../redux/api/generatedApi';
 import { useServices } from '../useServices';
 
 /** Returns a function that stores a checkout and replaces the current screen with the result. */
-export function useCheckOutVisit(): (visit: KioskVisit) => void {
+export function useCheckOutVisit(method: 'code' | 'face'): (visit: KioskVisit) => void {
   const { terminal } = useServices();
   const navigation = useNavigation();
   return visit => {
-    const { visitorName, checkInAt } = visit;
-    const result = terminal.checkOutVisit(visit);
-    navigation.dispatch(StackActions.replace('CheckoutResult', { visitorName, checkInAt, result }));
+    // A second tap can arrive during the transition.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    navigation.dispatch(
+      StackActions.replace('CheckoutResult', {
+        // A code can be guessed, so it never reveals a name.
+        visitorName: method === 'face' ? visit.visitorName : null,
+        checkInAt: visit.checkInAt,
+        result: terminal.checkOutVisit(visit),
+      }),
+    );
   };
 }

@@ -10,11 +10,13 @@ export interface MalformedCode {
   status: 'malformed';
 }
 
+type CodeSource = 'typed' | 'scanned';
+
 interface CodeEntryOptions<Result> {
   /** Returns null for malformed text, which is neither sent to the server nor throttled. */
   parseCode: (text: string) => string | null;
   lookUpCode: (code: string) => Promise<Result>;
-  onResult: (result: Result) => void;
+  onResult: (result: Result, source: CodeSource) => void;
   /** Called for each keystroke and each scan. */
   onInput: () => void;
 }
@@ -46,7 +48,7 @@ export function useCodeEntry<Result>({
   const hasPendingLookup = useRef(false);
   const lastSeenMsByQrCode = useRef(new Map<string, number>());
 
-  async function submitCode(enteredText: string): Promise<void> {
+  async function submitCode(enteredText: string, source: CodeSource): Promise<void> {
     onInput();
     if (hasPendingLookup.current) {
       return;
@@ -64,7 +66,7 @@ export function useCodeEntry<Result>({
     // After Back, a late result would open this visitor's details for the next person.
     if (navigation.isFocused()) {
       setResult(lookupResult);
-      onResult(lookupResult);
+      onResult(lookupResult, source);
     }
   }
 
@@ -79,7 +81,7 @@ export function useCodeEntry<Result>({
     const lastSeenMs = lastSeenMsByQrCode.current.get(qrCode) ?? -Infinity;
     lastSeenMsByQrCode.current.set(qrCode, nowMs);
     if (nowMs - lastSeenMs >= RESCAN_DELAY_MS) {
-      void submitCode(qrCode);
+      void submitCode(qrCode, 'scanned');
     }
   }
 
@@ -88,7 +90,7 @@ export function useCodeEntry<Result>({
     result,
     isLookingUp,
     changeText,
-    submitText: () => void submitCode(text),
+    submitText: () => void submitCode(text, 'typed'),
     handleQrCode,
   };
 }

@@ -15,7 +15,11 @@ import { ReturnCountdown } from '../../kiosk/result/ReturnCountdown';
 
 const CONFIRMATION_MS = 5000;
 
-type CheckoutResultParams = { visitorName: string; checkInAt: string; result: CheckoutResult };
+type CheckoutResultParams = {
+  visitorName: string | null;
+  checkInAt: string;
+  result: CheckoutResult;
+};
 
 export function CheckoutResultScreen({
   route,
@@ -33,7 +37,11 @@ export function CheckoutResultScreen({
         icon={LogOut}
         color="text"
         title={t('checkout.done')}
-        message={t('checkout.thanks', { name: visitorName })}
+        message={
+          visitorName === null
+            ? t('checkout.thanksUnnamed')
+            : t('checkout.thanks', { name: visitorName })
+        }
       >
         <Card>
           <SplitSummary

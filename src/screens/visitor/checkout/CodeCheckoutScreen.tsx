@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import Ticket from 'lucide-react-native/icons/ticket';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/buttons/Button';
@@ -13,38 +13,59 @@ import { useCameraAccess } from '../../../hooks/useCameraAccess';
 import { useServices } from '../../../hooks/useServices';
 import { useCheckOutVisit } from '../../../hooks/visitor/useCheckOutVisit';
 import { useCodeEntry } from '../../../hooks/visitor/useCodeEntry';
+import type { KioskVisit } from '../../../redux/api/generatedApi';
 import { parseVisitCode } from '../../../services/visit/visitorInput';
 import { CodeEntryLayout } from '../code/CodeEntryLayout';
 import { useCodeErrorText } from '../code/useCodeErrorText';
 import { VisitorFrame } from '../VisitorFrame';
+import { VisitConfirmation } from './VisitConfirmation';
 
 export function CodeCheckoutScreen(): ReactElement {
   const { t } = useTranslation('visitor');
   const navigation = useNavigation();
   const { terminal } = useServices();
   const { codePrefix } = useKioskSite();
-  const checkOutVisit = useCheckOutVisit();
+  const checkOutVisit = useCheckOutVisit('code');
   const idleTimeout = useIdleTimeout(useReturnHome());
   const cameraAccess = useCameraAccess();
+  const [unconfirmedVisit, setUnconfirmedVisit] = useState<KioskVisit | null>(null);
   const entry = useCodeEntry({
     parseCode: text => parseVisitCode(text, codePrefix),
     lookUpCode: terminal.findVisitByCode,
     onInput: idleTimeout.resetTimer,
-    onResult(result) {
-      if (result.status === 'found') {
+    onResult(result, source) {
+      if (result.status !== 'found') {
+        return;
+      }
+      // A typo can be another visitor's code, and a checkout removes them from the roll call.
+      if (source === 'typed') {
+        setUnconfirmedVisit(result.visit);
+      } else {
         checkOutVisit(result.visit);
       }
     },
   });
   const example = `${codePrefix}1234`;
   const errorText = useCodeErrorText('checkout', entry.result, example);
+  const frameProps = { idleTimeout, title: t('checkout.screenTitle') };
 
+  function returnToCodeEntry(): void {
+    setUnconfirmedVisit(null);
+  }
+
+  if (unconfirmedVisit) {
+    return (
+      <VisitorFrame {...frameProps} onBack={returnToCodeEntry}>
+        <VisitConfirmation
+          visit={unconfirmedVisit}
+          onConfirm={() => checkOutVisit(unconfirmedVisit)}
+          onReject={returnToCodeEntry}
+        />
+      </VisitorFrame>
+    );
+  }
   return (
-    <VisitorFrame
-      idleTimeout={idleTimeout}
-      title={t('checkout.screenTitle')}
-      onBack={navigation.goBack}
-    >
+    <VisitorFrame {...frameProps} onBack={navigation.goBack}>
       <CodeEntryLayout
         title={t('checkout.title')}
         message={t('checkout.message')}

@@ -28,7 +28,7 @@ export function FaceCheckoutScreen(): ReactElement {
   const { state } = session;
   const fallback = { label: t('checkout.useCode'), onPress: navigation.goBack };
 
-  const checkOutVisit = useEffectEvent(useCheckOutVisit());
+  const checkOutVisit = useEffectEvent(useCheckOutVisit('face'));
   useEffect(() => {
     if (state.phase === 'matched') {
       checkOutVisit(state.visit);

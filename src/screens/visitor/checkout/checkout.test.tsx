@@ -14,6 +14,7 @@ import type { KioskVisit } from '../../../redux/api/generatedApi';
 import { MODEL_ID } from '../../../services/face/faceVector';
 
 const STRANGER_PERSON_NUMBER = 9;
+const CONFIRM_BUTTON_NAME = "Yes, I'm LF";
 const VISIT: KioskVisit = {
   id: 'visit-1',
   code: 'HAR4827',
@@ -36,24 +37,79 @@ async function submitCode(code: string) {
   await advanceTime(200);
 }
 
+async function checkOutByCode(code: string) {
+  await submitCode(code);
+  await pressButton(CONFIRM_BUTTON_NAME);
+  await advanceTime(200);
+}
+
 async function runFaceCheckout(buttonName = 'Check out with my face') {
   await pressButton(buttonName);
   await advanceTime(CAPTURE_MS);
 }
 
 describe('by code', () => {
-  test('a typed code closes the visit', async () => {
+  test('a typed and confirmed code closes the visit without showing the name', async () => {
     const { kiosk } = await renderCheckout();
 
-    await submitCode('har 4827');
+    await checkOutByCode('har 4827');
 
-    expect(screen.getByText('Thank you for visiting, Lena Fischer.')).toBeOnTheScreen();
+    expect(screen.getByText("You're checked out")).toBeOnTheScreen();
+    expect(screen.queryByText(/Lena|Fischer/)).toBeNull();
     expect(kiosk.checkedOutVisitIds).toEqual([VISIT.id]);
   });
 
-  test('the confirmation returns home after 5 seconds', async () => {
+  test('a typed code shows only the initials and the arrival time', async () => {
     await renderCheckout();
+
     await submitCode(VISIT.code);
+
+    expect(screen.getByText('LF')).toBeOnTheScreen();
+    expect(screen.getByText('09:05')).toBeOnTheScreen();
+    expect(screen.queryByText(/Lena|Fischer/)).toBeNull();
+  });
+
+  test.each(["No, that's not me", 'Back'])(
+    '"%s" leaves the visit open and keeps the typed code',
+    async buttonName => {
+      const { kiosk } = await renderCheckout();
+      await submitCode(VISIT.code);
+
+      await pressButton(buttonName);
+      await advanceTime(200);
+
+      expect(screen.getByLabelText('Visit code')).toHaveDisplayValue(VISIT.code);
+      expect(kiosk.checkedOutVisitIds).toEqual([]);
+    },
+  );
+
+  test('an unconfirmed code leaves the visit open after the idle timeout', async () => {
+    const { kiosk } = await renderCheckout();
+    await submitCode(VISIT.code);
+
+    await advanceTime(61_000);
+
+    expect(queryKioskHome()).toBeOnTheScreen();
+    expect(kiosk.checkedOutVisitIds).toEqual([]);
+  });
+
+  test('a double tap on the confirmation sends one checkout', async () => {
+    const { api } = await renderCheckout();
+    await submitCode(VISIT.code);
+    const button = screen.getByRole('button', { name: CONFIRM_BUTTON_NAME });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime(200);
+
+    expect(api.listRequests('POST /visits/:id/checkout')).toHaveLength(1);
+  });
+
+  test('the result returns home after 5 seconds', async () => {
+    await renderCheckout();
+    await checkOutByCode(VISIT.code);
 
     await advanceTime(5000);
 
@@ -66,7 +122,7 @@ describe('by code', () => {
     camera.showQrCode('HAR4827-B');
     await advanceTime(2000);
 
-    expect(screen.getByText("You're checked out")).toBeOnTheScreen();
+    expect(screen.getByText('Thank you for visiting.')).toBeOnTheScreen();
     expect(kiosk.checkedOutVisitIds).toEqual([VISIT.id]);
   });
 
@@ -122,7 +178,7 @@ describe('by code', () => {
     const { device } = await renderCheckout();
     failQueueWrites(device);
 
-    await submitCode(VISIT.code);
+    await checkOutByCode(VISIT.code);
 
     expect(screen.getByText('Your checkout was not saved')).toBeOnTheScreen();
   });
@@ -134,7 +190,7 @@ describe('by code', () => {
     expect(screen.getByText('Camera access is turned off')).toBeOnTheScreen();
     expect(screen.queryByText('Check out with my face')).toBeNull();
 
-    await submitCode(VISIT.code);
+    await checkOutByCode(VISIT.code);
 
     expect(kiosk.checkedOutVisitIds).toEqual([VISIT.id]);
   });
@@ -146,7 +202,7 @@ describe('by face', () => {
 
     await runFaceCheckout();
 
-    expect(screen.getByText("You're checked out")).toBeOnTheScreen();
+    expect(screen.getByText('Thank you for visiting, Lena Fischer.')).toBeOnTheScreen();
     expect(kiosk.checkedOutVisitIds).toEqual([VISIT.id]);
   });
 
