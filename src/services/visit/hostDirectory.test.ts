@@ -2,13 +2,18 @@ import { FAKE_KIOSK_EMPLOYEE } from '../../../dev/fakeApi/kioskRoutes';
 import { createHostDirectory } from './hostDirectory';
 
 const directory = createHostDirectory(
-  ['José Marín', "Ellen D'Arcy"].map(name => ({ ...FAKE_KIOSK_EMPLOYEE, id: name, name })),
+  ['José Marín', "Ellen D'Arcy", 'Amara Okafor'].map(name => ({
+    ...FAKE_KIOSK_EMPLOYEE,
+    id: name,
+    name,
+  })),
 );
 
 test.each([
   ['jose', ['José Marín']],
   ['d’ar', ["Ellen D'Arcy"]],
-  ['design', ["Ellen D'Arcy", 'José Marín']],
+  ['ma', ['José Marín', 'Amara Okafor']],
+  ['design', ['Amara Okafor', "Ellen D'Arcy", 'José Marín']],
   [' ', []],
   [FAKE_KIOSK_EMPLOYEE.number, []],
 ])('the query %j finds %j', (query, expectedNames) => {

@@ -7,18 +7,29 @@ export type Host = Pick<KioskEmployee, 'id' | 'name' | 'department'>;
 export interface HostDirectory {
   /** Null for an employee who was removed or deactivated. */
   getHost(employeeId: string): Host | null;
-  /** Searches names and departments; sorted by name. An empty query finds nobody. */
+  /** Searches names and departments. An empty query finds nobody. */
   searchHosts(query: string): Host[];
 }
 
 export function createHostDirectory(employees: readonly KioskEmployee[]): HostDirectory {
-  const hosts = employees
-    .map(employee => ({ employee, sortKey: normalizeSearchText(employee.name) }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ employee: { id, name, department } }) => ({ id, name, department }));
-  const findHosts = createSearch(hosts, host => [host.name, host.department]);
+  const entries = employees
+    .map(({ id, name, department }) => ({
+      host: { id, name, department },
+      nameKey: ` ${normalizeSearchText(name)}`,
+    }))
+    .sort((first, second) => (first.nameKey < second.nameKey ? -1 : 1));
+  const findEntries = createSearch(entries, ({ host }) => [host.name, host.department]);
+
+  function searchHosts(query: string): Host[] {
+    const prefix = normalizeSearchText(query);
+    const matches = prefix ? findEntries(query) : [];
+    // The keyboard leaves few rows visible, so names with a word that starts with `query` lead.
+    const prefixMatches = matches.filter(({ nameKey }) => nameKey.includes(` ${prefix}`));
+    return [...new Set([...prefixMatches, ...matches])].map(({ host }) => host);
+  }
+
   return {
-    getHost: employeeId => hosts.find(host => host.id === employeeId) ?? null,
-    searchHosts: query => (normalizeSearchText(query) ? findHosts(query) : []),
+    getHost: employeeId => entries.find(({ host }) => host.id === employeeId)?.host ?? null,
+    searchHosts,
   };
 }
