@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { ComponentProviders as wrapper } from '../../../test/app/ComponentProviders';
 import { FormSheet } from './FormSheet';
@@ -31,10 +31,12 @@ test('a changed form stays open when the user keeps editing', async () => {
   expect(onClose).not.toHaveBeenCalled();
 });
 
-test('a changed form closes once the discard is confirmed', async () => {
+test('a discarded form closes only after the discard sheet has closed', async () => {
   const onClose = renderAndClose({ isDirty: true });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
 
-  expect(onClose).toHaveBeenCalled();
+  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  expect(onClose).not.toHaveBeenCalled();
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
 });

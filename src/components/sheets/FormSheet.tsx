@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
+import { useTimeout } from '../../hooks/useTimeout';
 import { Button } from '../buttons/Button';
 import { Banner } from '../feedback/Banner';
 import { DiscardSheet } from './DiscardSheet';
 import { Sheet } from './Sheet';
 import type { SheetProps } from './Sheet';
+import { DISMISSAL_DELAY_MS } from './useIsPresentable';
 
 interface FormSheetProps extends Pick<SheetProps, 'children' | 'onClose' | 'subtitle' | 'title'> {
   submitLabel: string;
@@ -29,11 +31,15 @@ export function FormSheet({
   children,
   ...sheetProps
 }: FormSheetProps): ReactElement {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [phase, setPhase] = useState<'editing' | 'confirmingDiscard' | 'closing'>('editing');
+  // On iOS, a modal that unmounts together with its child modal stays presented, invisible, and
+  // blocks every touch. The discard sheet is therefore dismissed first.
+  useTimeout(onClose, phase === 'closing' ? DISMISSAL_DELAY_MS : null);
+
   return (
     <Sheet
       {...sheetProps}
-      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      onClose={isDirty ? () => setPhase('confirmingDiscard') : onClose}
       footer={
         <>
           {error !== undefined && <Banner message={error} />}
@@ -47,8 +53,8 @@ export function FormSheet({
       }
     >
       {children}
-      {isConfirmingDiscard && (
-        <DiscardSheet onConfirm={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+      {phase === 'confirmingDiscard' && (
+        <DiscardSheet onConfirm={() => setPhase('closing')} onCancel={() => setPhase('editing')} />
       )}
     </Sheet>
   );

@@ -29,7 +29,7 @@ export interface SheetProps {
 
 /**
  * A bottom sheet that is open while mounted. iOS presents one modal per parent, so a sheet that
- * opens over another must be rendered among that sheet's children.
+ * opens over another must be rendered among that sheet's children, and must close before it.
  */
 export function Sheet({
   title,

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DISMISSAL_DELAY_MS = 120;
+export const DISMISSAL_DELAY_MS = 120;
 
 let mountedSheetCount = 0;
 
