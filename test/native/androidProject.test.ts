@@ -52,6 +52,12 @@ test.each(['cloud-backup', 'device-transfer'])('%s excludes the app’s files', 
   expect(rules[section].exclude).toContainEqual({ domain: 'file', path: '.' });
 });
 
+test('replaces the HTTP client that has a disk cache before React Native starts', () => {
+  const application = readFileSync(`${MAIN_DIRECTORY}/java/app/lintel/MainApplication.kt`, 'utf8');
+
+  expect(application).toMatch(/setOkHttpClientFactory.*createClientBuilder\(\).*loadReactNative/s);
+});
+
 test('the app is no Home app until its kiosk starts', () => {
   const homeActivities = manifest.application.activity.filter(activity =>
     JSON.stringify(activity['intent-filter']).includes('category.HOME'),

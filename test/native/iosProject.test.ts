@@ -31,6 +31,12 @@ test('allows no cleartext traffic', () => {
   });
 });
 
+test('disables the HTTP disk cache', () => {
+  expect(readFileSync('ios/Lintel/AppDelegate.swift', 'utf8')).toMatch(
+    /URLCache\.shared = .*diskCapacity: 0/,
+  );
+});
+
 test('runs upright on a phone and in every orientation on a tablet', () => {
   expect(info.UISupportedInterfaceOrientations).toEqual(['UIInterfaceOrientationPortrait']);
   expect(info['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
