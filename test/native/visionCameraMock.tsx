@@ -1,5 +1,5 @@
 /** Mocks react-native-vision-camera and its worklets, face detector and barcode scanner packages. */
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 import type { CameraOrientation, FrameOutputOptions } from 'react-native-vision-camera';
 
@@ -21,6 +21,7 @@ function createCameraState() {
     permissionStatus: 'authorized',
     statusAfterRequest: 'authorized',
     sessionStartCount: 0,
+    renderCount: 0,
     undisposedObjects: new Set<object>(),
   };
 }
@@ -145,10 +146,11 @@ export const provider = {
   }),
 };
 
-export function Camera(props: object) {
+export const Camera = memo(function Camera(props: object) {
+  cameraState.renderCount += 1;
   useEffect(() => void (cameraState.sessionStartCount += 1), []);
   return <View testID="visionCamera" {...props} />;
-}
+});
 
 /** Passes one frame to the worklet. Without physical rotation, it has the sensor's orientation. */
 export function deliverFrame(scene: CameraScene) {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera } from 'react-native-vision-camera';
 
@@ -24,6 +24,15 @@ export function CameraSession({
   const pipeline = getFramePipeline();
   const reportResult = useEffectEvent(onResult);
   const reportError = useEffectEvent(onError);
+
+  // The screen renders on every frame, and each render of Camera sets the orientation of its
+  // native outputs again. The setter is a stable `onError`, so the memoised Camera skips them.
+  const [cameraError, setCameraError] = useState<Error | null>(null);
+  useEffect(() => {
+    if (cameraError) {
+      reportError(cameraError);
+    }
+  }, [cameraError]);
 
   useEffect(() => {
     let isStopped = false;
@@ -70,7 +79,7 @@ export function CameraSession({
       // The default SurfaceView ignores rounded corners and fades on Android.
       implementationMode="compatible"
       resizeMode="cover"
-      onError={onError}
+      onError={setCameraError}
     />
   );
 }

@@ -177,6 +177,14 @@ describe('lifecycle', () => {
     expect(createFaceDetector).not.toHaveBeenCalled();
   });
 
+  test('does not render the native camera again when its parent renders', () => {
+    renderCamera();
+
+    screen.rerender(<NativeCameraView onError={jest.fn()} onFaceDetection={jest.fn()} />);
+
+    expect(cameraState.renderCount).toBe(1);
+  });
+
   test('restarts the session after each isolated fault', async () => {
     renderCamera();
 
