@@ -50,5 +50,9 @@ for (const language of LANGUAGES.filter(code => code !== DEFAULT_LANGUAGE)) {
     await captureWithText(page, 'desk', t('desk:verify.idLast4'));
     await openTab(page, t('tabs.Settings'));
     await captureWithText(page, 'settings', t('settings:sections.device'));
+    await openTab(page, t('tabs.Visitors'));
+    await pressButton(page, t('rollCall:title'));
+    await pressButton(page, t('rollCall:start.action'));
+    await captureWithText(page, 'roll-call', t('rollCall:filters.missing'));
   });
 }
