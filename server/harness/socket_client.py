@@ -1,3 +1,4 @@
+import logging
 import time
 from typing import Any, NamedTuple
 
@@ -7,6 +8,9 @@ from redis import Redis
 from app.core.event_publisher import get_event_channel
 from app.core.settings import Settings
 from harness.processes import wait_until
+
+# After a normal disconnect, the client's writer thread can log a timeout as an error.
+logging.getLogger("engineio.client").setLevel(logging.CRITICAL)
 
 
 class ReceivedEvent(NamedTuple):
