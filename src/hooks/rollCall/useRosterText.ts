@@ -18,6 +18,7 @@ export function useRosterText({ person, mark }: RosterEntry, timeZone: string): 
   return {
     name: name ?? t(`person.unnamed.${kind}`),
     description: [
+      status === 'possiblyOnSite' && t('groups.possiblyOnSite'),
       affiliation,
       kind === 'visitor' && (status === 'waiting' ? t('person.waiting') : visitText),
     ]

@@ -4,13 +4,18 @@ import { createSearch, normalizeSearchText } from '../search/searchText';
 /** Visitors come first: they do not know the building, and few people would miss them. */
 export const PERSON_GROUPS = ['visitors', 'employees', 'possiblyOnSite'] as const;
 
-export type PersonGroup = (typeof PERSON_GROUPS)[number];
+type PersonGroup = (typeof PERSON_GROUPS)[number];
 
 export interface RosterEntry {
   person: PresentPerson;
   group: PersonGroup;
   /** The earliest mark, or null while the person is missing. */
   mark: MarkResponse | null;
+}
+
+export interface RosterGroup {
+  group: PersonGroup;
+  entries: RosterEntry[];
 }
 
 // The roster is rebuilt for every mark, mostly from the same person objects.
@@ -40,6 +45,14 @@ export function buildRoster(people: PresentPerson[], marks: MarkResponse[] = [])
       group: getGroup(person),
       mark: marksByPersonId.get(person.id) ?? null,
     }));
+}
+
+/** Omits empty groups. */
+export function groupRoster(roster: RosterEntry[]): RosterGroup[] {
+  return PERSON_GROUPS.map(group => ({
+    group,
+    entries: roster.filter(entry => entry.group === group),
+  })).filter(({ entries }) => entries.length > 0);
 }
 
 export function countSafe(roster: RosterEntry[]): number {

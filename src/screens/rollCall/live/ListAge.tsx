@@ -42,7 +42,7 @@ export function ListAge({ state, timeZone }: ListAgeProps): ReactElement {
       variant="caption"
       icon={syncError ? CloudOff : RefreshCw}
       color={syncError ? 'warning' : 'textMuted'}
-      text={getText()}
+      text={syncError ? [t('sync.offline'), getText()].join(' · ') : getText()}
     />
   );
 }

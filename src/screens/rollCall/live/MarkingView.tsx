@@ -8,9 +8,11 @@ import { Text } from '../../../components/text/Text';
 import { useRosterFilter } from '../../../hooks/rollCall/useRosterFilter';
 import type { RollCallResponse } from '../../../redux/api/generatedApi';
 import { countSafe, type RosterEntry } from '../../../services/rollCall/roster';
+import { useLayoutSize } from '../../../themes/useLayoutSize';
 import { NoMatchState } from '../NoMatchState';
 import { ProgressCard } from '../ProgressCard';
 import { RollCallFacts } from '../RollCallFacts';
+import { GroupProgress } from './GroupProgress';
 import { ListAge } from './ListAge';
 import { NobodyListedState } from './NobodyListedState';
 import { RestartNotice } from './RestartNotice';
@@ -29,6 +31,7 @@ export function MarkingView(props: MarkingViewProps): ReactElement {
   const { service, state, timeZone, rollCall, roster } = props;
   const { t } = useTranslation('rollCall');
   const { entries, filter, query, selectFilter, setQuery } = useRosterFilter(roster);
+  const { isWide } = useLayoutSize();
   const safeCount = countSafe(roster);
   const isOld = state.nowMs - Date.parse(rollCall.startedAt) > RESTART_NOTICE_DELAY_MS;
 
@@ -58,7 +61,9 @@ export function MarkingView(props: MarkingViewProps): ReactElement {
           {!rollCall.isRunning && (
             <Banner tone="neutral" message={t('hasEnded')} detail={t('lateMarks')} />
           )}
-          <SyncNotices state={state} />
+          {/* Above the rows, a notice that comes and goes with the signal would move them. */}
+          <SyncNotices state={state} hasOfflineNotice={isWide} />
+          {isWide && <GroupProgress roster={roster} />}
           {rollCall.isRunning && entries.length > 0 && (
             <Text variant="caption" color="textMuted">
               {t('progress.hint')}

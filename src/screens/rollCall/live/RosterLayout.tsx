@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { ScrollColumn } from '../../../components/layout/ScrollColumn';
 import { TwoPanes } from '../../../components/layout/TwoPanes';
 import { SectionedList } from '../../../components/lists/SectionedList';
+import { useIsKeyboardVisible } from '../../../hooks/visitor/useIsKeyboardVisible';
 import type { RollCallService } from '../../../services/rollCall/rollCallService';
-import { PERSON_GROUPS, type RosterEntry } from '../../../services/rollCall/roster';
+import { groupRoster, type RosterEntry } from '../../../services/rollCall/roster';
 import { useLayoutSize } from '../../../themes/useLayoutSize';
 import { RosterRow } from '../RosterRow';
 
-/** On a shorter screen, a fixed summary and the keyboard would leave no room for rows. */
+/** On a shorter screen, a fixed summary would leave too little room for rows. */
 const FIXED_SUMMARY_MIN_HEIGHT = 750;
 
 interface RosterLayoutProps {
@@ -32,22 +33,26 @@ export function RosterLayout(props: RosterLayoutProps): ReactElement {
   const { t } = useTranslation('rollCall');
   const { isWide, height } = useLayoutSize();
   const isSummaryFixed = height >= FIXED_SUMMARY_MIN_HEIGHT;
-  const sections = PERSON_GROUPS.map(group => {
-    const data = entries.filter(entry => entry.group === group);
-    return { key: group, title: t(`groups.${group}`), count: data.length, data };
-  });
+  // The keyboard takes the room of everything but the search and its results.
+  const isSearching = useIsKeyboardVisible();
+  const sections = groupRoster(entries).map(({ group, entries: data }) => ({
+    key: group,
+    title: t(`groups.${group}`),
+    count: data.length,
+    data,
+  }));
 
   const list = (
     <>
       {controls}
       <SectionedList
-        sections={sections.filter(section => section.count > 0)}
+        sections={sections}
         getKey={entry => entry.person.id}
         renderItem={entry => (
           <RosterRow {...entry} timeZone={timeZone} onSafeChange={onSafeChange} />
         )}
         header={
-          isWide ? undefined : (
+          isWide || isSearching ? undefined : (
             <>
               {!isSummaryFixed && summary}
               {notices}
@@ -73,7 +78,7 @@ export function RosterLayout(props: RosterLayoutProps): ReactElement {
     />
   ) : (
     <>
-      {isSummaryFixed && summary}
+      {isSummaryFixed && !isSearching && summary}
       {list}
       {action ? <View style={styles.action}>{action}</View> : null}
     </>

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { SplitSummary } from '../../../components/display/SplitSummary';
 import { ErrorState } from '../../../components/feedback/ErrorState';
-import { ListSkeleton } from '../../../components/feedback/Skeleton';
 import { Card } from '../../../components/layout/Card';
 import { Divider } from '../../../components/layout/Divider';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -14,6 +13,7 @@ import { RowGroup } from '../../../components/lists/RowGroup';
 import { Text } from '../../../components/text/Text';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { buildRoster, PERSON_GROUPS } from '../../../services/rollCall/roster';
+import { RosterSkeleton } from '../RosterSkeleton';
 import { ListAge } from './ListAge';
 import { NobodyListedState } from './NobodyListedState';
 import { RosterLayout } from './RosterLayout';
@@ -35,7 +35,7 @@ export function StartView(props: StartViewProps): ReactElement {
     return syncError ? (
       <ErrorState message={t('errors.noList')} onRetry={service.syncNow} />
     ) : (
-      <ListSkeleton />
+      <RosterSkeleton />
     );
   }
   const groupCounts = PERSON_GROUPS.map(group => ({

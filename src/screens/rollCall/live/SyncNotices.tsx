@@ -5,8 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/feedback/Banner';
 import type { RollCallState } from '../../../services/rollCall/rollCallState';
 
+interface SyncNoticesProps {
+  state: RollCallState;
+  hasOfflineNotice?: boolean;
+}
+
 /** Every known reason why the list may be incomplete, or a mark not yet shared. */
-export function SyncNotices({ state }: { state: RollCallState }): ReactElement {
+export function SyncNotices({ state, hasOfflineNotice = true }: SyncNoticesProps): ReactElement {
   const { t } = useTranslation('rollCall');
   const { isStorageFull, syncError, laggingTerminalLabels } = state;
   return (
@@ -14,7 +19,7 @@ export function SyncNotices({ state }: { state: RollCallState }): ReactElement {
       {isStorageFull && (
         <Banner message={t('sync.storageFull')} detail={t('sync.storageFullDetail')} />
       )}
-      {syncError && (
+      {syncError && hasOfflineNotice && (
         <Banner
           tone="warning"
           icon={CloudOff}

@@ -9,11 +9,13 @@ import { ScrollColumn } from '../../../components/layout/ScrollColumn';
 import { StackScreen } from '../../../components/layout/StackScreen';
 import { TwoPanes } from '../../../components/layout/TwoPanes';
 import { ItemList } from '../../../components/lists/ItemList';
+import { getPagingProps } from '../../../components/lists/pagingProps';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useCurrentSite } from '../../../hooks/useSession';
 import type { RollCallSummary } from '../../../redux/api/generatedApi';
 import { useListRollCallPagesInfiniteQuery } from '../../../redux/api/rollCallApi';
 import { useLayoutSize } from '../../../themes/useLayoutSize';
+import { RosterSkeleton } from '../RosterSkeleton';
 import { ReportCard } from './ReportCard';
 import { ReportDetail } from './ReportDetail';
 
@@ -47,15 +49,14 @@ export function ReportsScreen(): ReactElement {
           onPress={() => openReport(summary)}
         />
       )}
-      isLoadingMore={query.isFetchingNextPage}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      {...getPagingProps(query)}
       onRefresh={query.refetch}
     />
   );
 
   return (
     <StackScreen width="wide" eyebrow={site.name} title={t('reports.title')}>
-      <QueryContent query={query} getErrorText={getErrorText}>
+      <QueryContent query={query} getErrorText={getErrorText} skeleton={<RosterSkeleton />}>
         {() =>
           selectedId ? (
             <TwoPanes
