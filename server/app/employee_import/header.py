@@ -103,3 +103,17 @@ def validate_header(header: Header) -> None:
         if any(header.headings.count(heading) > 1 for heading in layout):
             detail = f"{location} has more than one column for {field_name}"
             raise SpreadsheetError(f"{field_name}ColumnAmbiguous", detail, header.row_number)
+    if has_split_name(header):
+        detail = f"{location} has no heading for the filled column after the name"
+        raise SpreadsheetError("nameColumnAmbiguous", detail, header.row_number)
+
+
+def has_split_name(header: Header) -> bool:
+    """Detect one "Name" heading merged over a first name column and a last name column."""
+    index = max(header.get_column_indexes("name")) + 1
+    if len(header.headings_by_field["name"]) > 1 or any(header.cells[index : index + 1]):
+        return False
+    first_rows = header.table.read_first_rows(header.row_number + HEADER_SEARCH_ROW_COUNT)
+    rows = [row for row in first_rows[header.row_number :] if any(row)]
+    # A remark beside the table fills few rows.
+    return sum(any(row[index : index + 1]) for row in rows) > len(rows) / 2

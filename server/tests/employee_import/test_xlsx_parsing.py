@@ -163,3 +163,8 @@ def test_range_of_the_largest_size_is_not_expanded():
     merged_xml = b'</sheetData><mergeCells><mergeCell ref="C1:XFD1048576"/></mergeCells>'
 
     assert parse_values(replace_sheet_xml(b"</sheetData>", merged_xml)) == EXPECTED_VALUES
+
+
+def test_name_heading_merged_over_two_filled_columns_is_refused():
+    with pytest.raises(SpreadsheetError, match="filled column after the name"):
+        parse_merged_sheet([["Number", "Name"], [1, "Ana", "Gil"]], "B1:C1")
