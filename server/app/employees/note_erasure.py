@@ -26,10 +26,10 @@ class NameRedactor:
     colleague_words: set[str]
 
     def redact_note(self, note: str) -> str:
-        note_words = extract_words(note)
-        if set(note_words).isdisjoint(self.name_words):
+        folded_note = build_search_text(note)
+        if not any(word in folded_note for word in self.name_words):
             return note
-        has_full_name = f" {' '.join(self.name_words)} " in f" {' '.join(note_words)} "
+        has_full_name = f" {' '.join(self.name_words)} " in f" {' '.join(extract_words(note))} "
 
         def redact_word(match: re.Match[str]) -> str:
             word = build_search_text(match[0])
