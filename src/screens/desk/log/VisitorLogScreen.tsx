@@ -1,5 +1,4 @@
 import History from 'lucide-react-native/icons/history';
-import IdCard from 'lucide-react-native/icons/id-card';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
@@ -40,17 +39,20 @@ export function VisitorLogScreen(): ReactElement {
   const selectedEntry = [...visits, ...invitations].find(entry => entry.id === selectedId);
   const openEntry = useOpenEntry(setSelectedId);
 
-  const emptyState =
-    search === '' && range === null ? (
-      <EmptyState icon={History} title={t('log.emptyTitle')} message={t('log.emptyMessage')} />
-    ) : (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title={t('search.noMatchTitle')}
-        message={t('search.noMatchLog')}
-      />
-    );
+  const isLogEmpty = query.data?.length === 0 && search === '' && range === null;
+  const placeholder = {
+    icon: History,
+    title: t(isLogEmpty ? 'log.emptyTitle' : 'log.selectTitle'),
+    message: t(isLogEmpty ? 'log.emptyMessage' : 'log.selectMessage'),
+  };
+  const noMatch = {
+    icon: SearchX,
+    tone: 'neutral',
+    title: t('search.noMatchTitle'),
+    message: t('search.noMatchLog'),
+  } as const;
+  const emptyState = <EmptyState {...(isLogEmpty ? placeholder : noMatch)} />;
+
   const list = (
     <>
       <SearchField label={t('search.label')} value={searchInput} onChangeText={setSearchInput} />
@@ -64,7 +66,7 @@ export function VisitorLogScreen(): ReactElement {
             selectedId={isWide ? selectedId : undefined}
             onOpen={openEntry}
             onRefresh={query.refetch}
-            emptyState={emptyState}
+            emptyState={isLogEmpty && isWide ? undefined : emptyState}
           />
         )}
       </QueryContent>
@@ -73,7 +75,7 @@ export function VisitorLogScreen(): ReactElement {
   const detail = selectedEntry ? (
     <EntryDetail entry={selectedEntry} />
   ) : (
-    <PaneEmptyState icon={IdCard} title={t('log.selectTitle')} message={t('log.selectMessage')} />
+    <PaneEmptyState {...placeholder} />
   );
 
   return (
