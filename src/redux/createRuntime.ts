@@ -57,6 +57,8 @@ export function createRuntime(device: Device, transport: Transport): Runtime {
         storage: createPersistStorage(device.storage.openStore('session')),
         whitelist: ['session', 'preferences'],
         stateReconciler: autoMergeLevel2,
+        // The read is synchronous, and redux-persist never clears its timeout timer.
+        timeout: 0,
       },
       rootReducer,
     ),
