@@ -84,9 +84,12 @@ export async function startTerminal(options: TestSiteData = {}) {
     fillStorage() {
       jest.spyOn(console, 'warn').mockImplementation();
       for (const storeId of Object.values(STORE_IDS)) {
-        jest.spyOn(device.storage.openStore(storeId), 'set').mockImplementation(() => {
-          throw new Error('No space left on device');
-        });
+        // MMKV appends a record for a removal too.
+        for (const methodName of ['set', 'remove'] as const) {
+          jest.spyOn(device.storage.openStore(storeId), methodName).mockImplementation(() => {
+            throw new Error('No space left on device');
+          });
+        }
       }
     },
   };

@@ -23,13 +23,18 @@ function getFileName(photoKey: string): string {
 
 export function createPhotoOutbox(files: FileStore, queue: SyncQueue): PhotoOutbox {
   const fileWrites = new Map<string, Promise<void>>();
+  // Uploaded photos whose item could not be removed, because the storage was full.
+  const uploadedKeys = new Set<string>();
 
-  async function sendPhoto({ sendRequest }: SenderContext, photoKey: string): Promise<void> {
+  /** Resolves with a failure code, or with null when the server has the photo. */
+  async function uploadPhoto(
+    { sendRequest }: SenderContext,
+    photoKey: string,
+  ): Promise<string | null> {
     await fileWrites.get(photoKey);
     const formFile = await files.getFormFile(getFileName(photoKey), 'image/jpeg');
     if (!formFile) {
-      queue.setFailureCode(photoKey, 'photoNotSaved');
-      return;
+      return 'photoNotSaved';
     }
     const form = new FormData();
     form.append('id', photoKey);
@@ -41,7 +46,21 @@ export function createPhotoOutbox(files: FileStore, queue: SyncQueue): PhotoOutb
       timeout: UPLOAD_TIMEOUT_MS,
     });
     assertAcknowledged(response.photoKey, photoKey);
-    queue.removeItem(photoKey);
+    return null;
+  }
+
+  async function sendPhoto(context: SenderContext, photoKey: string): Promise<void> {
+    const failureCode = uploadedKeys.delete(photoKey)
+      ? null
+      : await uploadPhoto(context, photoKey).catch(getRefusalCode);
+    if (failureCode) {
+      tryWrite(() => queue.setFailureCode(photoKey, failureCode));
+      return;
+    }
+    if (!tryWrite(() => queue.removeItem(photoKey))) {
+      uploadedKeys.add(photoKey);
+    }
+    // Deleted in either case: this frees the space that the removal needs.
     await files.deleteFile(getFileName(photoKey));
   }
 
@@ -58,11 +77,7 @@ export function createPhotoOutbox(files: FileStore, queue: SyncQueue): PhotoOutb
     },
     async sendPendingPhotos(context) {
       for (const { id } of queue.listPendingItems(context.siteId, ['photo'])) {
-        try {
-          await sendPhoto(context, id);
-        } catch (error) {
-          queue.setFailureCode(id, getRefusalCode(error));
-        }
+        await sendPhoto(context, id);
       }
     },
     async deleteUnqueuedFiles() {

@@ -40,6 +40,16 @@ test('30 days of offline punches are sent oldest first in batches of 500, withou
   expect(times).toEqual([...times].sort());
 });
 
+test('listeners see one change for each batch', async () => {
+  const { service, setOnline } = await startWithUnsentPunches(5);
+  const pendingCounts = new Set<number>();
+  service.subscribe(() => pendingCounts.add(service.getState().pendingCount));
+
+  await setOnline(true);
+
+  expect([...pendingCounts]).toEqual([5, 0]);
+});
+
 test('the queue drains within a minute when the server returns without a network change', async () => {
   const { api, service, recordPunch } = await startTerminal();
   api.setReachable(false);

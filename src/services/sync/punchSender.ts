@@ -1,12 +1,29 @@
 import type { PunchBatchResponse } from '../../redux/api/generatedApi';
 import { addRecentPunches } from './kioskCache';
 import type { QueueItemOf } from './queueItem';
+import { tryWrite } from './recordStore';
 import type { SenderContext } from './senderContext';
 import { assertAcknowledged, getRefusalCode } from './terminalClient';
 
 export const MAX_BATCH_SIZE = 500;
 
 type PunchItem = QueueItemOf<'punch'>;
+
+function applyResults(
+  { queue, cache }: SenderContext,
+  items: PunchItem[],
+  { results }: PunchBatchResponse,
+): void {
+  items.forEach((item, index) => {
+    const { status, code } = results[index];
+    if (status === 'rejected') {
+      queue.setFailureCode(item.id, code ?? status);
+    } else {
+      addRecentPunches(cache, [item.punch]);
+      queue.removeItem(item.id);
+    }
+  });
+}
 
 async function sendBatch(context: SenderContext, items: PunchItem[]): Promise<void> {
   let response: PunchBatchResponse;
@@ -20,21 +37,9 @@ async function sendBatch(context: SenderContext, items: PunchItem[]): Promise<vo
     await isolateRefusedPunches(context, items, getRefusalCode(error));
     return;
   }
-  const storedItems: PunchItem[] = [];
-  items.forEach((item, index) => {
-    const result = response.results[index];
-    assertAcknowledged(result.id, item.id);
-    if (result.status === 'rejected') {
-      context.queue.setFailureCode(item.id, result.code ?? result.status);
-    } else {
-      storedItems.push(item);
-    }
-  });
-  addRecentPunches(
-    context.cache,
-    storedItems.map(item => item.punch),
-  );
-  storedItems.forEach(item => context.queue.removeItem(item.id));
+  items.forEach((item, index) => assertAcknowledged(response.results[index].id, item.id));
+  // With full storage these items stay queued, but the batches behind them must still be sent.
+  context.queue.batchChanges(() => tryWrite(() => applyResults(context, items, response)));
 }
 
 /** One malformed punch makes the server refuse a whole request, so the batch is bisected. */

@@ -18,6 +18,10 @@ export interface SyncQueue {
   removeItem(id: string): void;
   /** A null `failureCode` makes the item pending again. */
   setFailureCode(id: string, failureCode: string | null): void;
+  /** Replaces the queued item with the same id, if there is one. */
+  updateItem(item: QueueItem): void;
+  /** Announces the changes once, because a listener can read the whole queue. */
+  batchChanges(applyChanges: () => void): void;
   getItem(id: string): QueueItem | undefined;
   /** The items of every site, oldest first. The array is the same until the queue changes. */
   listItems(): QueueItem[];
@@ -33,6 +37,13 @@ export function createSyncQueue(store: KeyValueStore, onChange: () => void): Syn
   const pendingPunchesByEmployeeId = new Map<string, Set<QueueItemOf<'punch'>>>();
   let sortedItems: QueueItem[] | null = null;
   let lastSequenceNumber = 0;
+  let isBatching = false;
+
+  function announceChange(): void {
+    if (!isBatching) {
+      onChange();
+    }
+  }
 
   function getCounts(siteId: string): QueueCounts {
     return countsBySiteId.get(siteId) ?? EMPTY_COUNTS;
@@ -66,6 +77,16 @@ export function createSyncQueue(store: KeyValueStore, onChange: () => void): Syn
     return sortedItems;
   }
 
+  function updateItem(updatedItem: QueueItem): void {
+    const item = items.get(updatedItem.id);
+    if (item && JSON.stringify(item) !== JSON.stringify(updatedItem)) {
+      items.set(item.id, updatedItem);
+      updateIndexes(item, -1);
+      updateIndexes(updatedItem, 1);
+      announceChange();
+    }
+  }
+
   for (const item of items.getAll()) {
     updateIndexes(item, 1);
     lastSequenceNumber = Math.max(lastSequenceNumber, item.sequenceNumber);
@@ -77,23 +98,29 @@ export function createSyncQueue(store: KeyValueStore, onChange: () => void): Syn
       const item = { ...newItem, sequenceNumber: lastSequenceNumber, failureCode: null };
       items.set(item.id, item);
       updateIndexes(item, 1);
-      onChange();
+      announceChange();
     },
     removeItem(id) {
       const item = items.get(id);
       if (item) {
         items.remove(id);
         updateIndexes(item, -1);
-        onChange();
+        announceChange();
       }
     },
     setFailureCode(id, failureCode) {
       const item = items.get(id);
-      if (item && item.failureCode !== failureCode) {
-        const updatedItem = { ...item, failureCode };
-        items.set(id, updatedItem);
-        updateIndexes(item, -1);
-        updateIndexes(updatedItem, 1);
+      if (item) {
+        updateItem({ ...item, failureCode });
+      }
+    },
+    updateItem,
+    batchChanges(applyChanges) {
+      isBatching = true;
+      try {
+        applyChanges();
+      } finally {
+        isBatching = false;
         onChange();
       }
     },

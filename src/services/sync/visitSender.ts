@@ -2,6 +2,7 @@ import type { VisitResponse, VisitCreate } from '../../redux/api/generatedApi';
 import { toKioskVisit } from '../visit/openVisits';
 import type { KioskCache } from './kioskCache';
 import type { QueueItemOf } from './queueItem';
+import { tryWrite } from './recordStore';
 import type { SenderContext } from './senderContext';
 import { assertAcknowledged, getRefusalCode } from './terminalClient';
 
@@ -27,7 +28,10 @@ async function sendVisit(context: SenderContext, item: QueueItemOf<'visit'>): Pr
     data: item.visit,
   });
   assertAcknowledged(visit.id, item.id);
-  cacheSentVisit(context.cache, item.visit, visit);
+  tryWrite(() => {
+    cacheSentVisit(context.cache, item.visit, visit);
+    context.queue.removeItem(item.id);
+  });
 }
 
 async function sendCheckout(context: SenderContext, item: QueueItemOf<'checkout'>): Promise<void> {
@@ -37,17 +41,23 @@ async function sendCheckout(context: SenderContext, item: QueueItemOf<'checkout'
     data: { checkOutAt: item.createdAt },
   });
   assertAcknowledged(visit.id, item.visitId);
-  context.cache.openVisits.remove(item.visitId);
+  tryWrite(() => {
+    context.cache.openVisits.remove(item.visitId);
+    context.queue.removeItem(item.id);
+  });
 }
 
-/** Sends check-ins and checkouts in queue order, so a checkout follows its check-in. */
+/**
+ * Sends check-ins and checkouts in queue order, so a checkout follows its check-in. With full
+ * storage a sent item stays queued, and those behind it are still sent.
+ */
 export async function sendPendingVisits(context: SenderContext): Promise<void> {
   for (const item of context.queue.listPendingItems(context.siteId, ['visit', 'checkout'])) {
     try {
       await (item.type === 'visit' ? sendVisit(context, item) : sendCheckout(context, item));
-      context.queue.removeItem(item.id);
     } catch (error) {
-      context.queue.setFailureCode(item.id, getRefusalCode(error));
+      const refusalCode = getRefusalCode(error);
+      tryWrite(() => context.queue.setFailureCode(item.id, refusalCode));
     }
   }
 }

@@ -123,7 +123,9 @@ export function createTerminalService(options: TerminalServiceOptions): Terminal
     listUnsentItems: queue.listItems,
     syncNow: () => session?.syncNow(),
     retryFailedItems(itemIds) {
-      tryWrite(() => itemIds.forEach(itemId => queue.setFailureCode(itemId, null)));
+      queue.batchChanges(() =>
+        tryWrite(() => itemIds.forEach(itemId => queue.setFailureCode(itemId, null))),
+      );
       session?.syncNow();
     },
     discardFailedItem(itemId) {
