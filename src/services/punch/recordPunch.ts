@@ -58,7 +58,18 @@ export function recordPunch(context: KioskContext, request: PunchRequest): Punch
   const id = createUuid();
   const at = new Date(ruleInput.nowMs).toISOString();
   const photoKey = snapshot ? createUuid() : null;
-  const punch = { id, employeeId, kind, method, at, score, photoKey, hasOvernightShifts };
+  const hasClockSkew = context.clock.isReset();
+  const punch = {
+    id,
+    employeeId,
+    kind,
+    method,
+    at,
+    score,
+    photoKey,
+    hasOvernightShifts,
+    hasClockSkew,
+  };
   const summary = createItemSummary(site, employeeName, at);
   if (!tryWrite(() => queue.enqueueItem({ ...summary, id, type: 'punch', punch }))) {
     return { status: 'storageFull' };

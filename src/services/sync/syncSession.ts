@@ -4,9 +4,11 @@ import type { TemplatePage } from '../../redux/api/generatedApi';
 import { type ApiError, toApiError } from '../api/apiError';
 import type { Transport } from '../api/transport';
 import { connectRealtime, type RealtimeEventName } from '../realtime/connectRealtime';
+import { eraseClosedVisitVectors } from '../visit/openVisits';
 import { type EmployeePunch, removeOutdatedRecords } from './kioskCache';
 import { createKioskRefresher, REFRESH_INTERVAL_MS } from './kioskRefresher';
 import { sendPendingPunches } from './punchSender';
+import { tryWrite } from './recordStore';
 import type { SenderContext } from './senderContext';
 import type { SessionContext } from './sessionContext';
 import { createStatusReporter } from './statusReporter';
@@ -103,7 +105,8 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
   // Sending and refreshing share a loop, so a page can never predate an acknowledged item.
   async function syncRecords(): Promise<void> {
     updateActivity({ isSyncing: true });
-    clock.saveOffset();
+    clock.reconcileWallClock();
+    tryWrite(() => eraseClosedVisitVectors(stores, clock.getNowMs()));
     stores.pinLockouts.saveCountdowns();
     stores.codeLockouts.saveCountdowns();
     if (activity.lastSyncedAtMs === null) {

@@ -52,16 +52,38 @@ test('a clock change that the running app saw is still corrected after a restart
   expect(recordPunch()).toMatchObject({ at: '2026-03-02T09:01:00.000Z' });
 });
 
-test('a punch after a power cut reset the date is sent as made, for the server to flag', async () => {
-  const { kiosk, recordPunch, restartApp, setDeviceTime, setOnline } = await startTerminal();
-  await setOnline(false);
-  setDeviceTime('2000-01-01T00:00:00Z');
-  await restartApp();
+describe('after a power cut reset the date', () => {
+  async function restartWithDeviceTime(instant: string) {
+    const terminal = await startTerminal();
+    await terminal.setOnline(false);
+    terminal.setDeviceTime(instant);
+    await terminal.restartApp();
+    return terminal;
+  }
 
-  recordPunch();
-  await setOnline(true);
+  test.each(['2000-01-01T00:00:00.000Z', '2026-02-20T09:00:00.000Z'])(
+    'a punch at %s is sent as made, and flagged',
+    async at => {
+      const { kiosk, recordPunch, setOnline } = await restartWithDeviceTime(at);
 
-  expect(kiosk.punches).toMatchObject([{ at: '2000-01-01T00:00:00.000Z' }]);
+      recordPunch();
+      await setOnline(true);
+
+      expect(kiosk.punches).toMatchObject([{ at, hasClockSkew: true }]);
+    },
+  );
+
+  test("the system's correction of the date applies without the server", async () => {
+    const { service, recordPunch, setDeviceTime } = await restartWithDeviceTime('2000-01-01');
+
+    setDeviceTime(START_TIME);
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    recordPunch();
+
+    expect(service.listUnsentItems()).toMatchObject([
+      { punch: { at: '2026-03-02T09:01:00.000Z', hasClockSkew: false } },
+    ]);
+  });
 });
 
 test('half of the round trip is added to the server time', () => {
@@ -71,4 +93,13 @@ test('half of the round trip is added to the server time', () => {
   clock.applyServerTime(1_000_000, 1_000);
 
   expect(clock.getNowMs()).toBe(1_002_000);
+});
+
+test('a response that is handled after a suspension does not move the clock', () => {
+  const systemClock = { getEpochMs: () => 8 * HOUR_MS, getMonotonicMs: () => 8 * HOUR_MS };
+  const clock = createCorrectedClock(systemClock, createMemoryStorage().openStore('timing'));
+
+  clock.applyServerTime(0, 0);
+
+  expect(clock.getNowMs()).toBe(8 * HOUR_MS);
 });

@@ -5,6 +5,8 @@ import type { KioskCache } from '../sync/kioskCache';
 import type { QueueItemOf } from '../sync/queueItem';
 import type { SyncQueue } from '../sync/syncQueue';
 
+const ERASED_VECTOR = { faceVector: null, modelId: null };
+
 interface VisitStores {
   cache: KioskCache;
   queue: SyncQueue;
@@ -37,11 +39,33 @@ export function listKnownVisits({ cache, queue }: VisitStores, siteId: string): 
   return [...visitsById.values()];
 }
 
-export function listOpenVisits(stores: VisitStores, siteId: string, nowMs: number): KioskVisit[] {
+function createOpenFilter(
+  queue: SyncQueue,
+  nowMs: number,
+): (visit: Pick<KioskVisit, 'id' | 'expiresAt'>) => boolean {
   const checkedOutIds = new Set(
-    stores.queue.listItems().flatMap(item => (item.type === 'checkout' ? item.visitId : [])),
+    queue.listItems().flatMap(item => (item.type === 'checkout' ? item.visitId : [])),
   );
-  return listKnownVisits(stores, siteId).filter(
-    visit => !checkedOutIds.has(visit.id) && nowMs < Date.parse(visit.expiresAt),
-  );
+  return visit => !checkedOutIds.has(visit.id) && nowMs < Date.parse(visit.expiresAt);
+}
+
+export function listOpenVisits(stores: VisitStores, siteId: string, nowMs: number): KioskVisit[] {
+  return listKnownVisits(stores, siteId).filter(createOpenFilter(stores.queue, nowMs));
+}
+
+/** A visitor's consent ends with the visit, also while the server cannot be reached. */
+export function eraseClosedVisitVectors({ cache, queue }: VisitStores, nowMs: number): void {
+  const isOpen = createOpenFilter(queue, nowMs);
+  for (const visit of cache.openVisits.getAll()) {
+    if (visit.faceVector && !isOpen(visit)) {
+      cache.openVisits.set(visit.id, { ...visit, ...ERASED_VECTOR });
+    }
+  }
+  for (const item of queue.listItems().filter(candidate => candidate.type === 'visit')) {
+    const { id, visit } = item;
+    if (visit.visitor.faceVector && !isOpen({ id, expiresAt: computeExpiry(item) })) {
+      const visitor = { ...visit.visitor, ...ERASED_VECTOR };
+      queue.updateItem({ ...item, visit: { ...visit, visitor } });
+    }
+  }
 }

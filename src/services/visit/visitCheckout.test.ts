@@ -86,6 +86,33 @@ test('an unsent visit expires at 23:59 site time', async () => {
   expect(service.findVisitByFace(FACE)).toBeNull();
 });
 
+describe('offline, the face vector is erased', () => {
+  async function startWithSyncedAndUnsentVisits() {
+    const { service } = await startOffline();
+    await service.checkInVisitor({ ...CHECK_IN, faceVector: OTHER_FACE });
+    return service;
+  }
+
+  test('at expiry', async () => {
+    const service = await startWithSyncedAndUnsentVisits();
+
+    skipTime(15 * HOUR_MS);
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(service.listKnownVisits().map(visit => visit.faceVector)).toEqual([null, null]);
+  });
+
+  test('at checkout, of that visit only', async () => {
+    const service = await startWithSyncedAndUnsentVisits();
+
+    service.checkOutVisit(VISIT);
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    const vectors = service.listKnownVisits().map(visit => visit.faceVector);
+    expect(vectors).toEqual([null, encodeFaceVector(OTHER_FACE)]);
+  });
+});
+
 test('a code that is not cached is looked up on the server', async () => {
   const { api, service } = await startTerminal();
   api.setRoute('POST /visits/lookup', () => VISIT);
