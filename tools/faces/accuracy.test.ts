@@ -34,7 +34,7 @@ test('counts each outcome, and a photo without a face as a failed try', () => {
     { name: 'second', templates: [second], probes: [] },
   ];
 
-  expect(measureAccuracy({ employees, strangerProbes: [stranger, first] }, 0.8)).toEqual({
+  expect(measureAccuracy({ employees, strangerProbes: [stranger, first] }, [0.8])[0]).toEqual({
     threshold: 0.8,
     firstTryAcceptRate: 0.5,
     wrongPersonRate: 0.25,

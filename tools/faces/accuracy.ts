@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { ENROLMENT_POSES } from '../../src/services/face/enrolmentSession';
-import { matchFace } from '../../src/services/face/faceMatcher';
+import { matchFace, type FaceMatch } from '../../src/services/face/faceMatcher';
 import { encodeFaceVector, type FaceVector } from '../../src/services/face/faceVector';
 import { buildTemplateIndex, packTemplates } from '../../src/services/face/templateIndex';
 import type { Person } from './photoAnalysis';
@@ -72,7 +72,11 @@ export function splitPeople(
   };
 }
 
-export function measureAccuracy({ employees, strangerProbes }: Split, threshold: number): Accuracy {
+/** Matches each probe once, at the lowest threshold, because the margin does not depend on it. */
+export function measureAccuracy(
+  { employees, strangerProbes }: Split,
+  thresholds: number[],
+): Accuracy[] {
   const index = buildTemplateIndex(
     employees.map(({ name, templates }) => ({
       id: name,
@@ -80,19 +84,24 @@ export function measureAccuracy({ employees, strangerProbes }: Split, threshold:
     })),
   );
 
-  function findName(probe: Probe): string | undefined {
-    return probe ? matchFace(probe, index, threshold)?.id : undefined;
+  function matchProbe(probe: Probe): FaceMatch | null {
+    return probe && matchFace(probe, index, Math.min(...thresholds));
   }
 
   const tries = employees.flatMap(({ name, probes }) =>
-    probes.map(probe => ({ expected: name, actual: findName(probe) })),
+    probes
+      .map(matchProbe)
+      .map(match => ({ score: match?.score ?? 0, isCorrect: match?.id === name })),
   );
-  return {
+  const strangerScores = strangerProbes.map(probe => matchProbe(probe)?.score ?? 0);
+  return thresholds.map(threshold => ({
     threshold,
-    firstTryAcceptRate: computeRate(tries.map(({ expected, actual }) => actual === expected)),
-    wrongPersonRate: computeRate(
-      tries.map(({ expected, actual }) => actual !== undefined && actual !== expected),
+    firstTryAcceptRate: computeRate(
+      tries.map(({ score, isCorrect }) => score >= threshold && isCorrect),
     ),
-    strangerAcceptRate: computeRate(strangerProbes.map(probe => findName(probe) !== undefined)),
-  };
+    wrongPersonRate: computeRate(
+      tries.map(({ score, isCorrect }) => score >= threshold && !isCorrect),
+    ),
+    strangerAcceptRate: computeRate(strangerScores.map(score => score >= threshold)),
+  }));
 }

@@ -1,6 +1,6 @@
 import { statSync } from 'node:fs';
 
-import { computeRate, measureAccuracy, type Split } from './accuracy';
+import { computeRate, measureAccuracy, type Accuracy, type Split } from './accuracy';
 
 const REPORTED_THRESHOLDS = [0.6, 0.7, 0.75, 0.78, 0.8, 0.85, 0.9];
 
@@ -32,20 +32,20 @@ export function printRate(label: string, outcomes: boolean[]): void {
   console.log(`${label}: ${formatRate(computeRate(outcomes))} (${counts})`);
 }
 
-export function printAccuracyTable(split: Split): void {
+/** Returns the printed rows. */
+export function printAccuracyTable(split: Split): Accuracy[] {
   const tryCount = split.employees.flatMap(employee => employee.probes).length;
   console.log(
     `${split.employees.length} enrolled, ${tryCount} tries by them, ${split.strangerProbes.length} by strangers`,
   );
-  const rows = REPORTED_THRESHOLDS.map(threshold => {
-    const { firstTryAcceptRate, wrongPersonRate, strangerAcceptRate } = measureAccuracy(
-      split,
-      threshold,
-    );
+  const accuracies = measureAccuracy(split, REPORTED_THRESHOLDS);
+  const rows = accuracies.map(accuracy => {
+    const { threshold, firstTryAcceptRate, wrongPersonRate, strangerAcceptRate } = accuracy;
     const rates = [firstTryAcceptRate, wrongPersonRate, strangerAcceptRate];
     return [threshold.toFixed(2), ...rates.map(formatRate)];
   });
   for (const row of [['Threshold', 'First try', 'Wrong person', 'Stranger'], ...rows]) {
     console.log(row.map(cell => cell.padStart(14)).join(''));
   }
+  return accuracies;
 }

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { DEFAULT_THRESHOLD, measureAccuracy, splitPeople } from './accuracy';
+import { DEFAULT_THRESHOLD, splitPeople } from './accuracy';
 import { getDirectoryArgument, printAccuracyTable, printRate, runCommand } from './commandLine';
 import { analysePeople, listPeople } from './photoAnalysis';
 
@@ -37,9 +37,11 @@ async function evaluateFaces(): Promise<void> {
     peopleWithVectors.flatMap(person => person.photos.map(vector => vector === null)),
   );
   const split = splitPeople(peopleWithVectors, Number(values.enrolled), values.seed);
-  printAccuracyTable(split);
+  const accuracies = printAccuracyTable(split);
   if (values.json) {
-    console.log(JSON.stringify(measureAccuracy(split, DEFAULT_THRESHOLD)));
+    console.log(
+      JSON.stringify(accuracies.find(({ threshold }) => threshold === DEFAULT_THRESHOLD)),
+    );
   }
 }
 

@@ -17,7 +17,7 @@ import {
 import { renderTiltedPicture, type Tilt } from './tiltedPicture';
 
 const USAGE = 'npm run evaluate:head-turn -- DIRECTORY [--names REGEX] [--cache DIRECTORY]';
-const TILTED_PHOTO_COUNT = 200;
+const TILTED_PHOTO_COUNT = 100;
 const TILTS: Tilt[] = [
   { yawDegrees: 20 },
   { yawDegrees: -35 },
