@@ -125,6 +125,26 @@ def build_period_filter(
     return and_(instant >= period.start_time, instant < period.end_time)
 
 
+def build_open_clock_in_filter(site: Site, instant: datetime) -> ColumnElement[bool]:
+    """Match the clock-ins that are open at `instant` unless another punch follows them."""
+    day_start = get_day_start(get_site_date(instant, site.time_zone), site.time_zone)
+    punch = class_mapper(Punch).local_table.c
+    return _build_open_filter(literal(instant), punch.at >= day_start, punch.is_overnight)
+
+
+def _build_open_filter(
+    instant: ColumnElement[datetime],
+    is_within_day: ColumnElement[bool],
+    is_overnight: ColumnElement[bool],
+) -> ColumnElement[bool]:
+    punch = class_mapper(Punch).local_table.c
+    return and_(
+        punch.kind == PunchKind.IN,
+        ~punch.has_clock_skew,
+        or_(is_within_day, and_(is_overnight, instant <= punch.at + MAX_OVERNIGHT_SHIFT)),
+    )
+
+
 def _select_punches_with_successor(
     period: Period, filters: Iterable[ColumnElement[bool]]
 ) -> Subquery:
@@ -143,14 +163,7 @@ def _select_punches_with_successor(
     def is_open_at(
         instant: ColumnElement[datetime], is_overnight: ColumnElement[bool]
     ) -> ColumnElement[bool]:
-        return and_(
-            punch.kind == PunchKind.IN,
-            ~punch.has_clock_skew,
-            or_(
-                get_date(instant) <= get_date(punch.at),
-                and_(is_overnight, instant <= punch.at + MAX_OVERNIGHT_SHIFT),
-            ),
-        )
+        return _build_open_filter(instant, get_date(instant) <= get_date(punch.at), is_overnight)
 
     next_at = get_next_value(punch.at)
     # Either punch may carry the setting, because it can be changed during the shift.

@@ -15,6 +15,7 @@ class PersonKind(StrEnum):
 
 
 class PresenceStatus(StrEnum):
+    # Where sources disagree about a person, the earliest member applies.
     ON_SITE = "onSite"
     WAITING = "waiting"
     POSSIBLY_ON_SITE = "possiblyOnSite"

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Subquery, func, select, union_all
+from sqlalchemy import Subquery, Text, func, select, union_all
 from sqlalchemy.orm import aliased
 from sqlmodel import Session, col
 
@@ -19,7 +19,7 @@ def list_named_people(session: Session, site: Site, entries: Subquery) -> list[P
     """Join names to `entries`. Their ids can come from a client, so each join checks the site."""
     entry = entries.c
     host = aliased(Employee)
-    rows = session.connection().execute(
+    people = (
         select(
             entry.person_id.label("id"),
             entry.kind,
@@ -34,10 +34,11 @@ def list_named_people(session: Session, site: Site, entries: Subquery) -> list[P
         .outerjoin(Visit, (entry.person_id == Visit.id) & (col(Visit.site_id) == site.id))
         .outerjoin(Visitor, col(Visitor.id) == Visit.visitor_id)
         .outerjoin(host, col(host.id) == Visit.host_employee_id)
-        # A stable order lets a device skip storing an unchanged list.
-        .order_by(entry.person_id, entry.status)
+        .subquery()
     )
-    return PEOPLE_ADAPTER.validate_python(rows.all())
+    # A stable order lets a device skip storing an unchanged list.
+    json_array = func.json_agg(people.table_valued()).aggregate_order_by(people.c.id)
+    return PEOPLE_ADAPTER.validate_json(session.scalar(select(json_array.cast(Text))) or "[]")
 
 
 def load_actor_names(session: Session, site: Site) -> dict[UUID, str]:

@@ -7,9 +7,8 @@ from sqlalchemy import CompoundSelect, Select, case, func, literal, or_, select,
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import col
 
-from app.core.site_time import get_site_date
-from app.punches.models import PunchKind
-from app.punches.pairing import Period, select_paired_punches
+from app.punches.models import Punch, PunchKind
+from app.punches.pairing import build_open_clock_in_filter
 from app.roll_calls.models import PersonKind, PresenceStatus
 from app.sites.models import Site
 from app.visits.models import Visit
@@ -39,23 +38,29 @@ def select_presence_since(
 def _select_employees(
     site: Site, start_time: datetime, end_time: datetime
 ) -> Select[UUID, str, str]:
-    earliest_arrival = start_time - UNCLOSED_STAY_DURATION
-    start_date = get_site_date(earliest_arrival, site.time_zone)
-    period = Period(site, start_date, get_site_date(end_time, site.time_zone), start_time)
-    paired = select_paired_punches(period).c
-    next_punch_time = func.lead(paired.listed_at).over(
-        partition_by=paired.employee_id, order_by=[paired.listed_at, paired.id]
+    next_punch_time = func.lead(Punch.listed_at).over(
+        partition_by=col(Punch.employee_id), order_by=[col(Punch.listed_at), col(Punch.id)]
     )
     punch = (
-        select(*paired, next_punch_time.label("next_punch_time"))
-        # The true time of a skewed clock-out is unknown, so it may precede the clock-in.
-        .where(or_(paired.kind == PunchKind.IN, ~paired.has_clock_skew))
+        select(
+            col(Punch.employee_id),
+            col(Punch.kind),
+            col(Punch.listed_at),
+            build_open_clock_in_filter(site, start_time).label("is_open"),
+            next_punch_time.label("next_punch_time"),
+        )
+        .where(
+            col(Punch.site_id) == site.id,
+            col(Punch.listed_at).between(start_time - MAX_DAY_DURATION, end_time),
+            col(Punch.voided_at).is_(None),
+            # The true time of a skewed clock-out is unknown, so it may precede the clock-in.
+            or_(col(Punch.kind) == PunchKind.IN, ~col(Punch.has_clock_skew)),
+        )
         .subquery()
         .c
     )
     status = case(
-        (punch.flag.is_(None), PresenceStatus.ON_SITE.value),
-        else_=PresenceStatus.POSSIBLY_ON_SITE.value,
+        (punch.is_open, PresenceStatus.ON_SITE.value), else_=PresenceStatus.POSSIBLY_ON_SITE.value
     )
     return (
         select(
@@ -65,8 +70,7 @@ def _select_employees(
         )
         .where(
             punch.kind == PunchKind.IN,
-            punch.listed_at <= end_time,
-            or_(punch.is_open, punch.listed_at >= earliest_arrival),
+            or_(punch.is_open, punch.listed_at >= start_time - UNCLOSED_STAY_DURATION),
             or_(punch.next_punch_time.is_(None), punch.next_punch_time > start_time),
         )
         .ext(distinct_on(punch.employee_id))

@@ -2,7 +2,8 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ARRAY, Uuid, func, literal
+from sqlalchemy import ARRAY, ColumnElement, Subquery, Uuid, func, literal
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import Session, col, select
 
 from app.auth.callers import Caller
@@ -10,7 +11,7 @@ from app.core.errors import NotFoundError
 from app.core.field_types import Instant
 from app.core.pagination import decode_cursor, split_page
 from app.roll_calls.grouping import RollCall, load_roll_calls
-from app.roll_calls.models import RollCallEntry, RollCallMark, RollCallPart
+from app.roll_calls.models import PresenceStatus, RollCallEntry, RollCallMark, RollCallPart
 from app.roll_calls.names import list_named_people, load_actor_names
 from app.roll_calls.presence import select_presence_since
 from app.roll_calls.schemas import (
@@ -73,13 +74,16 @@ def list_roll_calls(
     page, next_cursor = split_page(roll_calls, limit, _get_sort_key)
     actor_names = load_actor_names(session, site)
     headers = [_build_header(roll_call, actor_names, now) for roll_call in page]
-    counts = _count_people(session, headers)
-    items = []
-    for header in headers:
-        person_count, safe_count = counts.get(header.id, (0, 0))
-        items.append(
-            RollCallSummary(**dict(header), person_count=person_count, safe_count=safe_count)
+    person_counts = _count_people(session, headers, RollCallEntry)
+    safe_counts = _count_people(session, headers, RollCallMark, ~col(RollCallMark.is_retracted))
+    items = [
+        RollCallSummary(
+            **dict(header),
+            person_count=person_counts.get(header.id, 0),
+            safe_count=safe_counts.get(header.id, 0),
         )
+        for header in headers
+    ]
     return RollCallPage(items=items, next_cursor=next_cursor)
 
 
@@ -87,8 +91,13 @@ def _get_sort_key(roll_call: RollCall) -> tuple[datetime, UUID]:
     return roll_call.started_at, roll_call.parts[0].id
 
 
-def _count_people(session: Session, headers: list[RollCallHeader]) -> dict[UUID, tuple[int, int]]:
-    """Return (listed, safe) by roll call id. A person can be in several of its parts."""
+def _count_people(
+    session: Session,
+    headers: list[RollCallHeader],
+    table: type[RollCallEntry | RollCallMark],
+    *filters: ColumnElement[bool],
+) -> dict[UUID, int]:
+    """Count the people in `table` by roll call id. A person can be in several of its parts."""
     part_ids = [part_id for header in headers for part_id in header.part_ids]
     roll_call_ids = [header.id for header in headers for _ in header.part_ids]
     parts = select(
@@ -96,21 +105,12 @@ def _count_people(session: Session, headers: list[RollCallHeader]) -> dict[UUID,
         func.unnest(literal(roll_call_ids, ARRAY(Uuid()))).label("roll_call_id"),
     ).subquery()
     rows = session.exec(
-        select(
-            parts.c.roll_call_id,
-            func.count(col(RollCallEntry.person_id).distinct()),
-            func.count(col(RollCallMark.person_id).distinct()),
-        )
-        .join_from(parts, RollCallEntry, parts.c.id == RollCallEntry.part_id)
-        .outerjoin(
-            RollCallMark,
-            (col(RollCallMark.part_id) == RollCallEntry.part_id)
-            & (col(RollCallMark.person_id) == RollCallEntry.person_id)
-            & ~col(RollCallMark.is_retracted),
-        )
+        select(parts.c.roll_call_id, func.count(col(table.person_id).distinct()))
+        .join_from(parts, table, parts.c.id == table.part_id)
+        .where(*filters)
         .group_by(parts.c.roll_call_id)
     )
-    return {row_id: (person_count, safe_count) for row_id, person_count, safe_count in rows}
+    return dict(rows.all())
 
 
 def _load_current_roll_call(
@@ -140,17 +140,31 @@ def _build_header(
 def _build_response(
     session: Session, site: Site, roll_call: RollCall, now: datetime
 ) -> RollCallResponse:
-    entries = select(RollCallEntry).where(col(RollCallEntry.part_id).in_(roll_call.part_ids))
-    people = list_named_people(session, site, entries.subquery())
-    if roll_call.is_running(now):
-        # Adds later arrivals, and those whose punch or visit was still in a terminal's queue.
-        presence = select_presence_since(site, roll_call.started_at, now)
-        people += list_named_people(session, site, presence.subquery())
     actor_names = load_actor_names(session, site)
     return RollCallResponse(
         **dict(_build_header(roll_call, actor_names, now)),
-        people=list({person.id: person for person in people}.values()),
+        people=list_named_people(session, site, _select_entries(site, roll_call, now)),
         marks=_list_marks(session, roll_call, actor_names),
+    )
+
+
+def _select_entries(site: Site, roll_call: RollCall, now: datetime) -> Subquery:
+    entry = RollCallEntry
+    stored_entries = select(entry.person_id, entry.kind, entry.status).where(
+        col(entry.part_id).in_(roll_call.part_ids)
+    )
+    if roll_call.is_running(now):
+        # Adds later arrivals, and those whose punch or visit was still in a terminal's queue.
+        presence = select_presence_since(site, roll_call.started_at, now)
+        rows = stored_entries.union_all(presence).subquery()
+    else:
+        rows = stored_entries.subquery()
+    certainty_order = [rows.c.status != status for status in PresenceStatus]
+    return (
+        rows.select()
+        .ext(distinct_on(rows.c.person_id))
+        .order_by(rows.c.person_id, *certainty_order)
+        .subquery()
     )
 
 
