@@ -2,8 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../../themes/colors';
+import { useFontScale } from '../../themes/useFontScale';
+import { useLayoutSize } from '../../themes/useLayoutSize';
 import { Card } from '../layout/Card';
 import { Text } from '../text/Text';
+
+/** A longer value would wrap at the title size. */
+const MAX_PORTRAIT_VALUE_LENGTH = 8;
 
 interface SummaryFigureProps {
   label: string;
@@ -21,12 +26,16 @@ export function SummaryFigure({
   color,
   onPress,
 }: SummaryFigureProps): ReactElement {
+  const { isLandscape } = useLayoutSize();
+  // The suffix has about half the font size of the value.
+  const valueLength = value.length + (suffix?.length ?? 0) / 2;
+  const isLong = valueLength * useFontScale() > MAX_PORTRAIT_VALUE_LENGTH && !isLandscape;
   return (
     <Card style={styles.card} onPress={onPress}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text variant="title" color={color}>
+      <Text variant={isLong ? 'heading' : 'title'} color={color}>
         {value}
         {suffix !== undefined && <Text color="textMuted">{` ${suffix}`}</Text>}
       </Text>

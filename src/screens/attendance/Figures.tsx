@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SummaryFigure } from '../../components/display/SummaryFigure';
+import { useNumberFormat } from '../../hooks/useNumberFormat';
 
 export function FigureRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.row}>{children}</View>;
@@ -10,11 +11,12 @@ export function FigureRow({ children }: { children: ReactNode }): ReactElement {
 
 export function HoursFigure({ label, minutes }: { label: string; minutes: number }): ReactElement {
   const { t } = useTranslation('attendance');
+  const formatNumber = useNumberFormat();
   const remainder = minutes % 60;
   return (
     <SummaryFigure
       label={label}
-      value={t('hours', { hours: Math.floor(minutes / 60) })}
+      value={t('hours', { hours: formatNumber(Math.floor(minutes / 60)) })}
       suffix={
         remainder > 0 ? t('minutes', { minutes: String(remainder).padStart(2, '0') }) : undefined
       }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '../../components/inputs/ChipGroup';
 import { SearchField } from '../../components/inputs/SearchField';
+import { useFontScale } from '../../themes/useFontScale';
 import { useLayoutSize } from '../../themes/useLayoutSize';
 
 interface ListFiltersProps<Filter extends string> {
@@ -21,9 +22,10 @@ export function ListFilters<Filter extends string>({
 }: ListFiltersProps<Filter>): ReactElement {
   const { t } = useTranslation('attendance');
   const { isTablet } = useLayoutSize();
+  const searchStyle = { flexGrow: 1, flexBasis: 260 * useFontScale() };
   return (
     <View style={[styles.filters, isTablet && styles.row]}>
-      <View style={isTablet && styles.search}>
+      <View style={isTablet && searchStyle}>
         <SearchField label={t('search')} value={searchText} onChangeText={onChangeSearch} />
       </View>
       <ChipGroup {...chipProps} label={t('filters.label')} isWrapping={isTablet} />
@@ -34,5 +36,4 @@ export function ListFilters<Filter extends string>({
 const styles = StyleSheet.create({
   filters: { gap: 12 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  search: { flexGrow: 1, flexBasis: 260 },
 });

@@ -8,6 +8,7 @@ import { Touchable } from '../../components/buttons/Touchable';
 import { Text } from '../../components/text/Text';
 import { createThemedStyles } from '../../themes/createThemedStyles';
 import { RADII } from '../../themes/tokens';
+import { useFontScale } from '../../themes/useFontScale';
 import { useLayoutSize } from '../../themes/useLayoutSize';
 
 interface StepperProps {
@@ -25,8 +26,11 @@ export function Stepper(props: StepperProps): ReactElement {
   const { text, labels, hasNext, onStep, onChoose, children } = props;
   const styles = useStyles();
   const { isTablet } = useLayoutSize();
+  const fontScale = useFontScale();
+  // The width does not follow the text, so the arrows stay under the finger while stepping.
+  const size = isTablet ? { width: 236 * fontScale } : { flexGrow: 1, flexBasis: 168 * fontScale };
   return (
-    <View style={[styles.stepper, isTablet ? styles.fixed : styles.flexible]}>
+    <View style={[styles.stepper, size]}>
       <IconButton
         variant="plain"
         icon={ChevronLeft}
@@ -62,8 +66,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.full,
     backgroundColor: colors.input,
   },
-  // The width does not follow the text, so the arrows stay under the finger while stepping.
-  fixed: { width: 236 },
-  flexible: { flexGrow: 1, flexBasis: 168 },
   value: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SummaryFigure } from '../../../components/display/SummaryFigure';
 import { NO_VALUE } from '../../../hooks/attendance/useAttendanceText';
+import { useNumberFormat } from '../../../hooks/useNumberFormat';
 import type { AttendanceStatus, AttendanceSummary } from '../../../redux/api/generatedApi';
 import { FigureRow, HoursFigure } from '../Figures';
 import { ListFilters } from '../ListFilters';
@@ -26,6 +27,7 @@ export function DayHeader({
   ...searchProps
 }: DayHeaderProps): ReactElement {
   const { t } = useTranslation('attendance');
+  const formatNumber = useNumberFormat();
   const { presentCount, absentCount, reviewCount, clockedInCount, punchCount } = summary;
   const counts = {
     all: undefined,
@@ -48,8 +50,8 @@ export function DayHeader({
         <FigureRow>
           <SummaryFigure
             label={t('figures.present')}
-            value={String(presentCount)}
-            suffix={t('figures.ofTotal', { total: presentCount + absentCount })}
+            value={formatNumber(presentCount)}
+            suffix={t('figures.ofTotal', { total: formatNumber(presentCount + absentCount) })}
           />
           <HoursFigure label={t('figures.hoursWorked')} minutes={summary.workedMinutes} />
           <SummaryFigure
@@ -59,7 +61,7 @@ export function DayHeader({
           />
           <SummaryFigure
             label={t('figures.needsReview')}
-            value={String(reviewCount)}
+            value={formatNumber(reviewCount)}
             color={reviewCount > 0 ? 'warning' : 'text'}
             onPress={() => onChangeFilter('needsReview')}
           />

@@ -8,15 +8,24 @@ import { Divider } from '../../../components/layout/Divider';
 import { Text } from '../../../components/text/Text';
 import { useDayFigures } from '../../../hooks/attendance/useDayFigures';
 import { getDayStatus, listFlaggedPunches } from '../../../services/attendance/shifts';
+import { useFontScale } from '../../../themes/useFontScale';
 import { useLayoutSize } from '../../../themes/useLayoutSize';
 import { EmployeeIdentity } from '../EmployeeIdentity';
 import { StatusBadge } from '../StatusBadge';
 import type { DayRowProps } from './dayRowProps';
 import { Timeline, TimelineLabels } from './Timeline';
 
+const COLUMN_WIDTHS = { in: 60, out: 72, total: 76, status: 124 };
+
+function useColumnStyle(): (column: keyof typeof COLUMN_WIDTHS) => { width: number } {
+  const fontScale = useFontScale();
+  return column => ({ width: COLUMN_WIDTHS[column] * fontScale });
+}
+
 export function DayTableHeader({ axis }: Pick<DayRowProps, 'axis'>): ReactElement {
   const { t } = useTranslation('attendance');
   const { isLandscape } = useLayoutSize();
+  const getColumnStyle = useColumnStyle();
   return (
     <>
       <View aria-hidden style={styles.row}>
@@ -28,12 +37,12 @@ export function DayTableHeader({ axis }: Pick<DayRowProps, 'axis'>): ReactElemen
             <TimelineLabels axis={axis} isCompact={!isLandscape} />
           </View>
           {(['in', 'out', 'total'] as const).map(column => (
-            <Text key={column} variant="caption" color="textMuted" style={styles[column]}>
+            <Text key={column} variant="caption" color="textMuted" style={getColumnStyle(column)}>
               {t(`columns.${column}`)}
             </Text>
           ))}
         </View>
-        <View style={styles.status} />
+        <View style={[styles.status, getColumnStyle('status')]} />
       </View>
       <Divider inset={16} />
     </>
@@ -43,6 +52,7 @@ export function DayTableHeader({ axis }: Pick<DayRowProps, 'axis'>): ReactElemen
 export function DayTableRow({ day, date, axis, nowMs, onOpen, onFix }: DayRowProps): ReactElement {
   const { t } = useTranslation('attendance');
   const { isLandscape } = useLayoutSize();
+  const getColumnStyle = useColumnStyle();
   const { clockIn, clockOut, total } = useDayFigures(day, date);
   const flaggedPunch = listFlaggedPunches(day.shifts).at(0);
   return (
@@ -52,9 +62,9 @@ export function DayTableRow({ day, date, axis, nowMs, onOpen, onFix }: DayRowPro
         <View style={isLandscape ? styles.wideTimeline : styles.timeline}>
           <Timeline shifts={day.shifts} axis={axis} nowMs={nowMs} />
         </View>
-        <Text style={styles.in}>{clockIn.value}</Text>
-        <Text style={styles.out}>{clockOut.value}</Text>
-        <Text variant="bodyStrong" style={styles.total}>
+        <Text style={getColumnStyle('in')}>{clockIn.value}</Text>
+        <Text style={getColumnStyle('out')}>{clockOut.value}</Text>
+        <Text variant="bodyStrong" style={getColumnStyle('total')}>
           {total.value}
         </Text>
       </Touchable>
@@ -62,12 +72,12 @@ export function DayTableRow({ day, date, axis, nowMs, onOpen, onFix }: DayRowPro
         <Touchable
           accessibilityHint={t(`flags.${flaggedPunch.flag}.action`)}
           onPress={() => onFix(flaggedPunch)}
-          style={styles.status}
+          style={[styles.status, getColumnStyle('status')]}
         >
           <StatusBadge status={flaggedPunch.flag} icon={Pencil} />
         </Touchable>
       ) : (
-        <View style={styles.status}>
+        <View style={[styles.status, getColumnStyle('status')]}>
           <StatusBadge status={getDayStatus(day.shifts)} />
         </View>
       )}
@@ -81,8 +91,5 @@ const styles = StyleSheet.create({
   employee: { flex: 1 },
   timeline: { flex: 0.8, marginRight: 8 },
   wideTimeline: { flex: 1.7, marginRight: 20 },
-  in: { width: 60 },
-  out: { width: 72 },
-  total: { width: 76 },
-  status: { width: 124, alignItems: 'flex-end', justifyContent: 'center' },
+  status: { alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -13,6 +13,7 @@ import { LIVE_QUERY_OPTIONS } from '../../../redux/api/baseApi';
 import { type EmployeeDay, useGetAttendanceSummaryQuery } from '../../../redux/api/generatedApi';
 import type { FlaggedPunch } from '../../../services/attendance/shifts';
 import { createTimeAxis } from '../../../services/attendance/timeline';
+import { useFontScale } from '../../../themes/useFontScale';
 import { useLayoutSize } from '../../../themes/useLayoutSize';
 import { NoSearchResults } from '../NoSearchResults';
 import { FixFlagSheet } from '../punch/FixFlagSheet';
@@ -22,6 +23,7 @@ import { type DayFilter, DayHeader } from './DayHeader';
 import { DayTableHeader, DayTableRow } from './DayTable';
 import { EmployeeDaySheet } from './EmployeeDaySheet';
 
+const MIN_TABLE_WIDTH = 800;
 const EMPTY_ICONS = {
   all: CalendarClock,
   needsReview: CircleCheck,
@@ -38,7 +40,9 @@ interface DayViewProps {
 export function DayView({ date, onOpenToday }: DayViewProps): ReactElement {
   const { t } = useTranslation('attendance');
   const { id: siteId, timeZone } = useCurrentSite();
-  const { isWide } = useLayoutSize();
+  const { isTablet, width } = useLayoutSize();
+  const fontScale = useFontScale();
+  const isTable = isTablet && width >= MIN_TABLE_WIDTH * fontScale;
   const nowMs = useCorrectedTime();
   const [filter, setFilter] = useState<DayFilter>('all');
   const [searchText, setSearchText] = useState('');
@@ -55,7 +59,7 @@ export function DayView({ date, onOpenToday }: DayViewProps): ReactElement {
     () => createTimeAxis(date, timeZone, days?.flatMap(day => day.shifts) ?? []),
     [date, days, timeZone],
   );
-  const Row = isWide ? DayTableRow : DayCard;
+  const Row = isTable ? DayTableRow : DayCard;
   const sheetProps = opened && {
     employee: opened.day,
     date: opened.date,
@@ -83,7 +87,7 @@ export function DayView({ date, onOpenToday }: DayViewProps): ReactElement {
         summaryQuery={summaryQuery}
         pagesQuery={pagesQuery}
         items={days}
-        variant={isWide ? 'grouped' : 'cards'}
+        variant={isTable ? 'grouped' : 'cards'}
         getKey={day => day.employeeId}
         renderHeader={summary => (
           <DayHeader
@@ -96,7 +100,7 @@ export function DayView({ date, onOpenToday }: DayViewProps): ReactElement {
         )}
         renderItem={day => (
           <>
-            {isWide && day === days?.[0] && <DayTableHeader axis={axis} />}
+            {isTable && day === days?.[0] && <DayTableHeader axis={axis} />}
             <Row
               day={day}
               date={date}

@@ -6,13 +6,14 @@ import { Button } from '../../../components/buttons/Button';
 import { Card } from '../../../components/layout/Card';
 import { Text } from '../../../components/text/Text';
 import { joinDetails, useAttendanceText } from '../../../hooks/attendance/useAttendanceText';
+import { useNumberFormat } from '../../../hooks/useNumberFormat';
 import type { DayTotal } from '../../../redux/api/generatedApi';
 import { getHourTicks } from '../../../services/attendance/chartScale';
 import { TOUCH_TARGET, TYPOGRAPHY } from '../../../themes/tokens';
+import { useFontScale } from '../../../themes/useFontScale';
 import { ChartBars, ChartDateLabels, FlagLegend, PLOT_HEIGHT } from './ChartParts';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-const TICK_HEIGHT = TYPOGRAPHY.caption.lineHeight;
 
 interface HoursChartProps {
   days: DayTotal[];
@@ -21,12 +22,16 @@ interface HoursChartProps {
 
 export function HoursChart({ days, onOpenDay }: HoursChartProps): ReactElement {
   const { t } = useTranslation('attendance');
+  const formatNumber = useNumberFormat();
   const { formatDate, formatDuration } = useAttendanceText();
   const [plotWidth, setPlotWidth] = useState(0);
   const [selectedDate, setSelectedDate] = useState<string>();
   const selectedIndex = days.findIndex(day => day.date === selectedDate);
   const selectedDay = selectedIndex === -1 ? null : days[selectedIndex];
   const hourTicks = getHourTicks(Math.max(...days.map(day => day.workedMinutes)));
+  const tickHeight = TYPOGRAPHY.caption.lineHeight * useFontScale();
+  // Each label is centred on its grid line.
+  const tickBounds = { height: PLOT_HEIGHT + tickHeight, marginTop: -tickHeight / 2 };
   const caption = selectedDay
     ? joinDetails(
         formatDate(selectedDay.date),
@@ -59,10 +64,10 @@ export function HoursChart({ days, onOpenDay }: HoursChartProps): ReactElement {
         )}
       </View>
       <View style={styles.chart}>
-        <View aria-hidden style={styles.ticks}>
+        <View aria-hidden style={[styles.ticks, tickBounds]}>
           {hourTicks.map(hours => (
             <Text key={hours} variant="caption" color="textMuted" align="right">
-              {t('hours', { hours })}
+              {t('hours', { hours: formatNumber(hours) })}
             </Text>
           ))}
         </View>
@@ -96,10 +101,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TOUCH_TARGET.staff },
   flexible: { flex: 1 },
   chart: { flexDirection: 'row', gap: 8, paddingTop: 8 },
-  // Each label is centred on its grid line.
-  ticks: {
-    justifyContent: 'space-between',
-    height: PLOT_HEIGHT + TICK_HEIGHT,
-    marginTop: -TICK_HEIGHT / 2,
-  },
+  ticks: { justifyContent: 'space-between' },
 });

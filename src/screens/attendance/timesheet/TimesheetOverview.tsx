@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SummaryFigure } from '../../../components/display/SummaryFigure';
+import { useNumberFormat } from '../../../hooks/useNumberFormat';
 import type { TimesheetSummary } from '../../../redux/api/generatedApi';
 import { FigureRow, HoursFigure } from '../Figures';
 import { HoursChart } from './HoursChart';
@@ -16,6 +17,7 @@ interface TimesheetOverviewProps {
 export function TimesheetOverview(props: TimesheetOverviewProps): ReactElement | null {
   const { summary, countFigure, onReview, onOpenDay } = props;
   const { t } = useTranslation('attendance');
+  const formatNumber = useNumberFormat();
   const count = summary.flaggedPunchCount;
   return summary.employeeCount === 0 ? null : (
     <>
@@ -25,7 +27,7 @@ export function TimesheetOverview(props: TimesheetOverviewProps): ReactElement |
         <HoursFigure label={t('figures.averageDay')} minutes={summary.averageDayMinutes} />
         <SummaryFigure
           label={t('figures.needsReview')}
-          value={String(count)}
+          value={formatNumber(count)}
           suffix={t('figures.punchUnit', { count })}
           color={count > 0 ? 'warning' : 'text'}
           onPress={onReview}

@@ -12,8 +12,11 @@ import type { DepartmentTotal, Timesheet } from '../../../redux/api/generatedApi
 import { countWorkedDays } from '../../../services/attendance/shifts';
 import { createThemedStyles } from '../../../themes/createThemedStyles';
 import { RADII } from '../../../themes/tokens';
+import { useFontScale } from '../../../themes/useFontScale';
 import { useLayoutSize } from '../../../themes/useLayoutSize';
 import { EmployeeIdentity } from '../EmployeeIdentity';
+
+const COLUMN_WIDTH = 108;
 
 interface RowProps<Total> {
   total: Total;
@@ -65,6 +68,7 @@ function TotalRow(props: TotalRowProps): ReactElement {
   const styles = useStyles();
   const { isWide } = useLayoutSize();
   const { formatTotal } = useAttendanceText();
+  const columnStyle = [styles.figures, { minWidth: COLUMN_WIDTH * useFontScale() }];
   const percent = (100 * total.totalMinutes) / maxMinutes;
   const badge = needsReview && <Badge tone="warning" label={t('timesheet.review')} />;
   return (
@@ -75,10 +79,10 @@ function TotalRow(props: TotalRowProps): ReactElement {
           <View style={styles.track}>
             <View style={[styles.bar, { width: `${percent}%` }]} />
           </View>
-          <View style={styles.column}>{badge}</View>
+          <View style={columnStyle}>{badge}</View>
         </>
       )}
-      <View style={isWide ? styles.column : styles.figures}>
+      <View style={isWide ? columnStyle : styles.figures}>
         <Text variant="bodyStrong">{formatTotal(total.totalMinutes)}</Text>
         {needsReview && !isWide ? (
           badge
@@ -104,6 +108,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   department: { flex: 1 },
   track: { flex: 1, borderRadius: RADII.full, backgroundColor: colors.border },
   bar: { height: 10, borderRadius: RADII.full, backgroundColor: colors.primary },
-  column: { alignItems: 'flex-end', minWidth: 96 },
   figures: { alignItems: 'flex-end' },
 }));

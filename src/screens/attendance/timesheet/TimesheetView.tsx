@@ -11,6 +11,7 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useTimesheetRows } from '../../../hooks/attendance/useTimesheetRows';
 import type { TimesheetRow, TimesheetSelection } from '../../../hooks/attendance/useTimesheetRows';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useNumberFormat } from '../../../hooks/useNumberFormat';
 import type { TimesheetSummary } from '../../../redux/api/generatedApi';
 import type { DateRange } from '../../../services/time/dateRanges';
 import { ListFilters } from '../ListFilters';
@@ -32,6 +33,7 @@ export function TimesheetView(props: TimesheetViewProps): ReactElement {
   const { range, selection, onChangeSelection, onOpenDay } = props;
   const { list, department } = selection;
   const { t } = useTranslation('attendance');
+  const formatNumber = useNumberFormat();
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
@@ -46,7 +48,10 @@ export function TimesheetView(props: TimesheetViewProps): ReactElement {
         {searchText === '' && (
           <TimesheetOverview
             summary={summary}
-            countFigure={{ label: t('figures.peopleWorked'), value: String(summary.employeeCount) }}
+            countFigure={{
+              label: t('figures.peopleWorked'),
+              value: formatNumber(summary.employeeCount),
+            }}
             onReview={() => onChangeSelection({ list: 'needsReview', department })}
             onOpenDay={onOpenDay}
           />
