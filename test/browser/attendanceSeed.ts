@@ -79,3 +79,37 @@ export async function seedAttendance(organisation: Organisation) {
     [organisation.site.id],
   );
 }
+
+/** Two months of daily shifts, of which 1 in 25 has no clock-out. The API would take minutes. */
+export function seedLargeSite({ site }: Organisation, employeeCount: number) {
+  return runQuery(
+    process.env.TEST_DATABASE_URL!,
+    `WITH new_employees AS (
+       INSERT INTO employees (id, site_id, number, name, department, search_text, active,
+                              has_overnight_shifts, consent_at, created_at)
+       SELECT gen_random_uuid(), $1, 2000 + index, name, department,
+              lower(name) || ' ' || 2000 + index, true, false, now(), now() - interval '1 year'
+       FROM generate_series(0, $2 - 1) AS index
+       JOIN unnest($3::text[], $4::text[]) WITH ORDINALITY AS samples (name, department, ordinal)
+         ON ordinal = index % cardinality($3) + 1
+       RETURNING id, number::int
+     )
+     INSERT INTO punches (id, site_id, employee_id, kind, method, at, received_at, has_clock_skew,
+                          is_overnight)
+     SELECT gen_random_uuid(), $1, id, kind, 'face',
+            ($5::date - age + make_time(hours, (number + age) * 7 % 60, 0)) AT TIME ZONE $6,
+            now(), false, false
+     FROM new_employees, generate_series(1, $7::int) AS age,
+          (VALUES ('in', 8), ('out', 17)) AS kinds (kind, hours)
+     WHERE kind = 'in' OR (number + age) % 25 <> 9`,
+    [
+      site.id,
+      employeeCount,
+      EMPLOYEES.map(employee => employee.name),
+      EMPLOYEES.map(employee => employee.department),
+      getToday(),
+      site.timeZone,
+      HISTORY_DAY_COUNT,
+    ],
+  );
+}

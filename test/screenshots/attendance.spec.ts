@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { runQuery } from '../../dev/stack/database';
 import { addDays } from '../../src/services/time/dateRanges';
 import { chooseOption, getToday, pickFieldValue } from '../browser/attendanceInteractions';
-import { seedAttendance } from '../browser/attendanceSeed';
+import { seedAttendance, seedLargeSite } from '../browser/attendanceSeed';
 import { test } from '../browser/fixtures';
 import { openTab, pressButton } from '../browser/interactions';
 import { captureState } from '../browser/screenshots';
@@ -38,6 +38,17 @@ test('day view', async ({ organisation, openStaffApp }) => {
   await captureWithText(page, 'needs-review', 'No clock in');
   await page.getByRole('searchbox').fill('zoe');
   await captureWithText(page, 'no-search-results', 'Nobody found');
+});
+
+test('1,000 employees', async ({ organisation, openStaffApp }) => {
+  await seedLargeSite(organisation, 1000);
+  const page = await openStaffApp();
+  await openTab(page, 'Attendance');
+  await pressButton(page, 'Previous day');
+  await captureWithText(page, 'large-day', 'No clock out', true);
+  await chooseOption(page, 'Timesheet');
+  await pressButton(page, 'Previous period');
+  await captureWithText(page, 'large-timesheet', /^\d+ days$/, true);
 });
 
 test('punches and corrections', async ({ organisation, openStaffApp }) => {

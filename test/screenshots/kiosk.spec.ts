@@ -63,6 +63,56 @@ test('home', async ({ organisation }) => {
   await captureScreen('home-offline', /^Welcome/);
 });
 
+test('item that needs attention', async ({ organisation }) => {
+  const { id } = await organisation.createEmployee({ name: 'Chen Wei', number: '13' });
+  // The new site name shows that the terminal has also received the employee.
+  await organisation.api.patch(`/sites/${organisation.site.id}`, { name: 'Quay Street' });
+  await waitForHeading(page, 'Quay Street');
+  await setOnline(page, false);
+  await organisation.api.delete(`/employees/${id}`);
+  await clockByPin('13');
+  await setOnline(page, true);
+  await page.getByText('1 item needs attention').filter({ visible: true }).waitFor();
+  await captureScreen('home-needs-attention', /^Welcome/);
+});
+
+test('recovery from a render error', async () => {
+  await page.evaluate(() => {
+    const { putImageData } = CanvasRenderingContext2D.prototype;
+    // Only the camera view's canvas is in the document, and it draws in an effect.
+    CanvasRenderingContext2D.prototype.putImageData = function (imageData, x, y) {
+      if (this.canvas.isConnected) {
+        throw new Error('The camera view failed to render');
+      }
+      Reflect.apply(putImageData, this, [imageData, x, y]);
+    };
+  });
+  await openFaceClock(page);
+  await captureScreen('recovery', 'Something went wrong');
+  await waitForSyncedKiosk(page);
+});
+
+test('capture hints', async () => {
+  await setHeadMotion(page, 'left');
+  await showPortrait(page, 'graceHopper');
+  await openFaceClock(page);
+  await captureScreen('hint-turned-away', /^Face the screen$/);
+
+  for (const [name, heading, framing, isDark] of [
+    ['too-far', 'Come a little closer', 'far', false],
+    ['off-centre', 'Move to the centre', 'offCentre', false],
+    ['two-faces', 'One person at a time', 'twoFaces', false],
+    ['too-dark', "It's too dark", 'centred', true],
+  ] as const) {
+    await pressButton(page, 'Back');
+    await setHeadMotion(page, 'still');
+    await page.evaluate(value => window.preview.camera.setFraming(value), framing);
+    await page.evaluate(value => window.preview.camera.setDark(value), isDark);
+    await openFaceClock(page);
+    await captureScreen(`hint-${name}`, heading);
+  }
+});
+
 test('first sync', async () => {
   await page.route('**/templates*', route => route.abort());
   await page.evaluate(() =>
