@@ -12,6 +12,7 @@ from app.audit.router import router as audit_router
 from app.auth.registration import get_registration_status, get_setup_code
 from app.auth.router import router as auth_router
 from app.core.body_limit import BodyLimitMiddleware
+from app.core.cache_control import NoStoreMiddleware
 from app.core.error_handlers import ERROR_RESPONSES, register_error_handlers
 from app.core.runtime import Runtime
 from app.core.settings import Settings, load_settings
@@ -87,6 +88,7 @@ def create_http_api() -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

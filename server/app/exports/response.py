@@ -42,7 +42,6 @@ def create_export_response(
     headers = {
         "Content-Disposition": f'attachment; filename="{quote(file_stem)}.{export_format}"',
         "Content-Length": str(file.tell()),
-        "Cache-Control": "no-store",
     }
     return StreamingResponse(
         _read_chunks(file), media_type=MEDIA_TYPES[export_format], headers=headers

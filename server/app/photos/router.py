@@ -46,5 +46,4 @@ def get_photo(
 ) -> Response:
     """Return the image. A receptionist can read visitors' photos only."""
     jpeg = service.read_photo(session, runtime.settings.photo_directory, user, photo_key)
-    # A cached copy would outlive retention and erasure.
-    return Response(jpeg, media_type="image/jpeg", headers={"Cache-Control": "no-store"})
+    return Response(jpeg, media_type="image/jpeg")

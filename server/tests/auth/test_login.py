@@ -12,6 +12,10 @@ def test_login_returns_a_working_access_token(anonymous_client, admin, tokens):
     assert tokens["user"]["id"] == str(admin.id)
 
 
+def test_tokens_must_not_be_cached(anonymous_client, admin):
+    assert log_in(anonymous_client, admin.email).headers["Cache-Control"] == "no-store"
+
+
 def test_email_ignores_case_and_surrounding_spaces(anonymous_client, admin):
     assert log_in(anonymous_client, f" {admin.email.upper()} ").status_code == 200
 

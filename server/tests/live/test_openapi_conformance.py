@@ -30,7 +30,7 @@ def schema():
 
 def merge_valid_values(data, generated, valid):
     """Take every id and some other values from `valid`, so that a request gets past the lookups."""
-    if isinstance(generated, list) and isinstance(valid, list):
+    if isinstance(generated, list) and isinstance(valid, list) and valid:
         return [merge_valid_values(data, item, valid[0]) for item in generated]
     if not (isinstance(generated, dict) and isinstance(valid, dict)):
         return generated
