@@ -30,6 +30,15 @@ const TILTS: Tilt[] = [
   { yawDegrees: -45, pitchDegrees: 40, rollDegrees: 20 },
   { yawDegrees: -45, pitchDegrees: -45, rollDegrees: -20 },
 ];
+/** Each is reached from the opposite tilt, by way of the untilted picture. */
+const SWING_DEGREES = [20, 35, 50];
+const MOVEMENTS: { startTilt?: Tilt; tilt: Tilt }[] = [
+  ...TILTS.map(tilt => ({ tilt })),
+  ...SWING_DEGREES.map(yawDegrees => ({
+    startTilt: { yawDegrees: -yawDegrees },
+    tilt: { yawDegrees },
+  })),
+];
 const TURN_RANGES_DEGREES = [
   [10, 15],
   [15, 20],
@@ -65,16 +74,20 @@ function printRealTurns(analysesByPerson: PhotoAnalysis[][]): void {
   }
 }
 
-/** For each of `TILTS`, whether the tilted photo passes as a head turn of the same person. */
+/** For each of `MOVEMENTS`, whether the tilted photo passes as a head turn of the same person. */
 async function listTiltOutcomes(filePath: string, analysis: PhotoAnalysis): Promise<boolean[]> {
   const picture = { image: await readPhoto(filePath), face: analysis.face };
   const outcomes: boolean[] = [];
-  for (const tilt of TILTS) {
+  for (const { startTilt, tilt } of MOVEMENTS) {
+    const startFace = startTilt
+      ? await detectCentralFace(renderTiltedPicture(picture, startTilt))
+      : analysis.face;
     const image = renderTiltedPicture(picture, tilt);
     const face = await detectCentralFace(image);
     outcomes.push(
-      face !== undefined &&
-        measureTurn(analysis.face, face) === 1 &&
+      startFace !== undefined &&
+        face !== undefined &&
+        measureTurn(startFace, face, analysis.face) === 1 &&
         isSamePerson(analysis.vector, await nodeFaceEngine.embedFace({ image, face })),
     );
   }
@@ -104,9 +117,9 @@ async function evaluateHeadTurn(): Promise<void> {
     outcomesByPhoto.push(await listTiltOutcomes(filePath, analysis));
     reportProgress(outcomesByPhoto.length, sample.length);
   }
-  TILTS.forEach((tilt, index) => {
+  MOVEMENTS.forEach((movement, index) => {
     const outcomes = outcomesByPhoto.map(photoOutcomes => photoOutcomes[index]);
-    printRate(`Flat pictures that pass at ${JSON.stringify(tilt)}`, outcomes);
+    printRate(`Flat pictures that pass at ${JSON.stringify(movement)}`, outcomes);
   });
 }
 

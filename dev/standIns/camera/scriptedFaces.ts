@@ -24,11 +24,15 @@ export function createScriptedFace({
   yaw = 0,
   centre = FRAME_CENTRE,
   width = 40,
+  horizontalScale = 1,
 } = {}): DetectedFace {
   const eyeDistance = width * 0.4;
 
   function getPoint(offsetX: number, offsetY: number): Point {
-    return { x: centre.x + offsetX * eyeDistance, y: centre.y + offsetY * eyeDistance };
+    return {
+      x: centre.x + offsetX * eyeDistance * horizontalScale,
+      y: centre.y + offsetY * eyeDistance,
+    };
   }
 
   return {

@@ -25,12 +25,17 @@ export async function analyseFrame(engine: FaceEngine, frame: FaceImage): Promis
   return { vector, livenessScore };
 }
 
-/** Every frame must be live and of one person, so a live face cannot vouch for a print. */
-export function combineFrames(frames: FrameAnalysis[]): FaceProbe {
+/**
+ * Returns null for frames of different people. Their average resembles both, so it could match a
+ * print and then accept a head turn by the person who holds it.
+ */
+export function combineFrames(frames: FrameAnalysis[]): FaceProbe | null {
   const vectors = frames.map(frame => frame.vector);
+  if (!isOnePerson(vectors)) {
+    return null;
+  }
   return {
     vector: averageVectors(vectors),
-    isLive:
-      frames.every(frame => frame.livenessScore >= MIN_LIVENESS_SCORE) && isOnePerson(vectors),
+    isLive: frames.every(frame => frame.livenessScore >= MIN_LIVENESS_SCORE),
   };
 }

@@ -8,6 +8,8 @@ const CHALLENGE_YAW = 0.09;
 /** The false yaw that a detector reports for each unit of distortion of a flat picture. */
 const YAW_PER_SHEAR = 0.5;
 const YAW_PER_LOG_ASPECT = 0.3;
+/** A face that widens by less than this between frames shows only the detector's noise. */
+const LOG_ASPECT_TOLERANCE = 0.03;
 /** The head has returned when it is at most this much less frontal than at the start. */
 const RETURN_YAW_TOLERANCE = 0.04;
 const STEP_TIMEOUT_MS = 6000;
@@ -23,7 +25,7 @@ export interface ChallengeOptions {
 }
 
 interface ChallengeStep {
-  isPoseReached(face: DetectedFace): boolean;
+  isPoseReached(face: DetectedFace, widestFace: DetectedFace): boolean;
   verifyFace(sample: FaceSample): Promise<boolean>;
   getGuidance(turn: number): Guidance;
 }
@@ -33,14 +35,25 @@ interface ChallengeStep {
  *
  * A detector fits a three-dimensional face even to a tilted print, and so moves the nose a little.
  * Tilting also shears or squeezes the face, so the yaw that this distortion explains is deducted.
+ * A print that swings from one side to the other ends as narrow as it began, so the squeeze is
+ * measured by way of `widestFace`, the widest face between `startFace` and `face`.
  */
-export function measureTurn(startFace: DetectedFace, face: DetectedFace): number {
+export function measureTurn(
+  startFace: DetectedFace,
+  face: DetectedFace,
+  widestFace = startFace,
+): number {
   const startShape = measureShape(startFace.landmarks);
   const shape = measureShape(face.landmarks);
+  const maxLogAspect = Math.max(
+    startShape.logAspect,
+    shape.logAspect,
+    measureShape(widestFace.landmarks).logAspect - LOG_ASPECT_TOLERANCE,
+  );
   const correctedYaw =
     Math.abs(measureYaw(face.landmarks) - measureYaw(startFace.landmarks)) -
     Math.abs(shape.shear - startShape.shear) * YAW_PER_SHEAR -
-    Math.abs(shape.logAspect - startShape.logAspect) * YAW_PER_LOG_ASPECT;
+    (2 * maxLogAspect - startShape.logAspect - shape.logAspect) * YAW_PER_LOG_ASPECT;
   return Math.min(Math.max(correctedYaw / CHALLENGE_YAW, 0), 1);
 }
 
@@ -52,6 +65,7 @@ async function runStep(
 ): Promise<FaceSample | null> {
   let deadlineMs: number | undefined;
   let mismatchCount = 0;
+  let widestFace = startFace;
   while (mismatchCount < MAX_MISMATCH_COUNT) {
     const { face, timeMs, trackId: currentTrackId } = await source.waitForObservation();
     deadlineMs ??= timeMs + STEP_TIMEOUT_MS;
@@ -61,9 +75,12 @@ async function runStep(
     if (!face) {
       continue;
     }
-    onGuidance(getGuidance(measureTurn(startFace, face)));
-    const sample = isPoseReached(face) ? await source.captureSample(face) : null;
-    if (sample && isPoseReached(sample.face)) {
+    if (measureShape(face.landmarks).logAspect > measureShape(widestFace.landmarks).logAspect) {
+      widestFace = face;
+    }
+    onGuidance(getGuidance(measureTurn(startFace, face, widestFace)));
+    const sample = isPoseReached(face, widestFace) ? await source.captureSample(face) : null;
+    if (sample && isPoseReached(sample.face, widestFace)) {
       if (await verifyFace(sample)) {
         return sample;
       }
@@ -79,7 +96,7 @@ export async function runHeadTurnChallenge(
   options: ChallengeOptions,
 ): Promise<FaceSample | null> {
   const turnedSample = await runStep(source, options, {
-    isPoseReached: face => measureTurn(options.startFace, face) === 1,
+    isPoseReached: (face, widestFace) => measureTurn(options.startFace, face, widestFace) === 1,
     verifyFace: options.verifyTurnedFace,
     getGuidance: turn => ({ hint: 'turnToSide', progress: turn / 2 }),
   });

@@ -27,6 +27,7 @@ function startRecognition(storage = createMemoryStorage(), startMs = 0) {
       createRecognitionSession({
         ...options,
         storage,
+        isLivenessEnabled: true,
         matchEmployee: probe => matchFace(probe, index, 0.8),
       }),
     startMs,
@@ -55,6 +56,13 @@ describe('matching', () => {
     expect(await holdSteady(STRANGER)).toMatchObject({ reason: 'noMatch', failedTryCount: 1 });
     expect(await showScene(STRANGER, 2600)).toMatchObject({ reason: 'noMatch', failedTryCount: 2 });
     expect(await showScene(STRANGER, 2600)).toEqual({ phase: 'triesExhausted' });
+  });
+
+  test('a change of person during the steady second is a failed try', async () => {
+    const { showScene } = startRecognition();
+    await showScene(EMPLOYEE, 900);
+
+    expect(await showScene(STRANGER, 300)).toMatchObject({ phase: 'tryFailed', reason: 'noMatch' });
   });
 
   test('an employee in the background is not recognised', async () => {
@@ -87,13 +95,6 @@ describe('head-turn challenge', () => {
     });
   });
 
-  test('starts when the person changes during the steady second', async () => {
-    const { showScene } = startRecognition();
-    await showScene(EMPLOYEE, 900);
-
-    expect(await showScene(STRANGER, 300)).toMatchObject({ phase: 'challenge' });
-  });
-
   test('starts when the storage is full', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const store = createMemoryStorage().openStore('full');
@@ -119,6 +120,20 @@ describe('head-turn challenge', () => {
     const { showScene } = await startChallenge();
 
     expect(await showScene(PRINT, 6100)).toEqual(FAILED_CHALLENGE);
+  });
+
+  test('a print that swings from one side to the other is a failed try', async () => {
+    // The landmarks that the detector reports for a print at 50 degrees.
+    const [leftScene, rightScene] = [-0.07, 0.07].map(yaw => ({
+      ...PRINT,
+      faces: [createScriptedFace({ yaw, horizontalScale: 0.8 })],
+    }));
+    const { holdSteady, showScene } = startRecognition();
+    await holdSteady(leftScene);
+    await showScene(PRINT);
+    await showScene(rightScene, 300);
+
+    expect(await showScene(PRINT, 6000)).toEqual(FAILED_CHALLENGE);
   });
 
   test('fails when the face leaves the frame', async () => {

@@ -20,6 +20,7 @@ const RETRY_DELAY_MS = 1500;
 
 export interface RecognitionOptions extends FaceSessionOptions {
   storage: Storage;
+  isLivenessEnabled: boolean;
   /** Matches against the site's current templates and threshold. */
   matchEmployee(probe: FaceVector): FaceMatch | null;
 }
@@ -42,7 +43,7 @@ export type RecognitionState =
 
 async function runTry(
   source: FaceSource,
-  { engine, storage, clock, matchEmployee }: RecognitionOptions,
+  { engine, storage, clock, isLivenessEnabled, matchEmployee }: RecognitionOptions,
   onGuidance: (phase: GuidedPhase, guidance: Guidance) => void,
 ): Promise<Recognition | TryFailureReason> {
   const { results, lastSample, trackId } = await captureSteadyFace(source, {
@@ -52,16 +53,20 @@ async function runTry(
     onGuidance: guidance => onGuidance('capturing', guidance),
   });
   const probe = combineFrames(results);
-  const match = matchEmployee(probe.vector);
-  if (!match) {
+  const match = probe && matchEmployee(probe.vector);
+  if (!probe || !match) {
     return 'noMatch';
+  }
+  const recognition = { employeeId: match.id, score: match.score, snapshot: null };
+  if (!isLivenessEnabled) {
+    return recognition;
   }
 
   const challengeMemory = createChallengeMemory(storage, clock);
   if (!probe.isLive) {
     challengeMemory.recordPassiveFailure(match.id);
   } else if (!challengeMemory.isChallengeRequired(match.id)) {
-    return { employeeId: match.id, score: match.score, snapshot: null };
+    return recognition;
   }
 
   const finalSample = await runHeadTurnChallenge(source, {
@@ -73,9 +78,7 @@ async function runTry(
       matchEmployee(await engine.embedFace(sample))?.id === match.id,
     onGuidance: guidance => onGuidance('challenge', guidance),
   });
-  return finalSample
-    ? { employeeId: match.id, score: match.score, snapshot: finalSample.jpeg }
-    : 'challengeFailed';
+  return finalSample ? { ...recognition, snapshot: finalSample.jpeg } : 'challengeFailed';
 }
 
 async function waitForRetry(source: FaceSource, retryAtMs: number): Promise<void> {

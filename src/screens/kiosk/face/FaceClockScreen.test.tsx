@@ -140,6 +140,15 @@ describe('a face that fails the passive liveness check', () => {
     expect(kiosk.punches).toEqual([]);
   });
 
+  test('is clocked at once where the liveness check is off', async () => {
+    const { camera, kiosk } = await renderEnrolledKiosk([], { livenessEnabled: false });
+    camera.showPerson(EMPLOYEE, { isLive: false });
+
+    await runFaceClock();
+
+    expect(kiosk.punches).toMatchObject([{ method: 'face', photoKey: null }]);
+  });
+
   test('is clocked with a snapshot after a head turn', async () => {
     const { camera, kiosk } = await renderEnrolledKiosk();
     camera.showPerson(EMPLOYEE, { isLive: false });

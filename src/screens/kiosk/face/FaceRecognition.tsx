@@ -31,13 +31,14 @@ export function FaceRecognition({
 }: FaceRecognitionProps): ReactElement {
   const { t } = useTranslation(['kiosk', 'common']);
   const { device, terminal } = useServices();
-  const { pinFallback } = useKioskSite();
+  const { pinFallback, livenessEnabled } = useKioskSite();
   const recordPunch = useRecordPunch();
   const returnHome = useReturnHome();
   const { state, cameraProps, restartSession } = useFaceSession(options =>
     createRecognitionSession({
       ...options,
       storage: device.storage,
+      isLivenessEnabled: livenessEnabled,
       matchEmployee: terminal.matchEmployee,
     }),
   );
