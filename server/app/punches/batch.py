@@ -122,6 +122,7 @@ def _find_nearby_times(
 
 def _build_row(punch: TerminalPunch, employee: LockedEmployee, now: datetime) -> PunchRow:
     applied_setting = punch.has_overnight_shifts
+    is_time_plausible = -MAX_CLOCK_LEAD <= now - punch.at <= MAX_PUNCH_AGE
     return PunchRow(
         id=punch.id,
         employee_id=employee.id,
@@ -129,7 +130,7 @@ def _build_row(punch: TerminalPunch, employee: LockedEmployee, now: datetime) ->
         method=punch.method,
         score=punch.score,
         at=punch.at,
-        has_clock_skew=not -MAX_CLOCK_LEAD <= now - punch.at <= MAX_PUNCH_AGE,
+        has_clock_skew=punch.has_clock_skew or not is_time_plausible,
         is_overnight=employee.has_overnight_shifts if applied_setting is None else applied_setting,
         # Deletion erases snapshots. The sweep of unreferenced uploads removes this one's file.
         photo_key=None if employee.deleted_at else punch.photo_key,

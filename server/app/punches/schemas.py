@@ -27,6 +27,9 @@ class TerminalPunch(ApiModel):
         default=None,
         description="The setting that the terminal applied; defaults to the employee's",
     )
+    has_clock_skew: bool = Field(
+        default=False, description="The terminal knows that its clock was reset"
+    )
 
 
 class PunchBatch(ApiModel):

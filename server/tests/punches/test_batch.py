@@ -138,6 +138,12 @@ def test_clock_skew_limits(terminal_client, factory, employee, clock, age, expec
     assert [row.has_clock_skew for row in factory.list_rows(Punch)] == [expected]
 
 
+def test_clock_skew_that_the_terminal_reports_is_flagged(terminal_client, factory, employee, clock):
+    submit_punches(terminal_client, build_punch(employee, "in", clock.now, hasClockSkew=True))
+
+    assert [row.has_clock_skew for row in factory.list_rows(Punch)] == [True]
+
+
 def test_terminal_that_was_offline_for_30_days_syncs(terminal_client, employee, clock):
     punch = build_punch(employee, "in", clock.now)
     clock.advance_time(days=30)

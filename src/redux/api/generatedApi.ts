@@ -1562,6 +1562,8 @@ export type TerminalPunch = {
   photoKey?: string | null;
   /** The setting that the terminal applied; defaults to the employee's */
   hasOvernightShifts?: boolean | null;
+  /** The terminal knows that its clock was reset */
+  hasClockSkew?: boolean;
 };
 export type PunchBatch = {
   punches: TerminalPunch[];
