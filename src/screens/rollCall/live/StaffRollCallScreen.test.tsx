@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createFakeApi } from '../../../../dev/fakeApi/createFakeApi';
@@ -76,7 +76,7 @@ test("a visitor's number is dialled, and shown when the device cannot call", asy
   jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No dialler'));
   await openRollCall({ rollCall: RUNNING });
 
-  await pressButton('Call Lena Fischer');
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Call Lena Fischer' }));
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+447700900123');
   expect(await screen.findByText(/can't make calls. Dial \+44/)).toBeOnTheScreen();
