@@ -1,4 +1,5 @@
 import { FakeApiError } from '../../../dev/fakeApi/fakeRouter';
+import { addKioskRoutes } from '../../../dev/fakeApi/kioskRoutes';
 import {
   flushSync,
   HOUR_MS,
@@ -38,6 +39,20 @@ test('an upload that never ends holds back no punch', async () => {
   await flushSync();
 
   expect(kiosk.punches).toHaveLength(2);
+});
+
+test('a server that cannot store photos is reported until it recovers', async () => {
+  const { api, service, recordPunch } = await startTerminal();
+  api.failRoute('POST /photos', new FakeApiError(503, 'serviceUnavailable'));
+  recordPunch({ snapshot: JPEG });
+  await flushSync();
+  expect(service.getState()).toMatchObject({ syncError: { status: 503 }, isOffline: false });
+
+  addKioskRoutes(api);
+  service.syncNow();
+  await flushSync();
+
+  expect(service.getState()).toMatchObject({ syncError: null, pendingCount: 0 });
 });
 
 test('a photo that cannot be written is listed as failed, and its punch is sent', async () => {

@@ -38,6 +38,8 @@ export interface SyncActivity {
   syncError: ApiError | null;
   /** The same for the download of templates, which does not affect sending. */
   templateError: ApiError | null;
+  /** The server's answer to the last photo upload, if it was an error. */
+  photoError: ApiError | null;
   lastSyncedAtMs: number | null;
 }
 
@@ -45,6 +47,7 @@ export const INITIAL_ACTIVITY: SyncActivity = {
   isSyncing: false,
   syncError: null,
   templateError: null,
+  photoError: null,
   lastSyncedAtMs: null,
 };
 
@@ -145,6 +148,9 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
 
   async function syncPhotos(): Promise<void> {
     await photos.sendPendingPhotos(createSenderContext(photoLoop));
+    if (activity.photoError) {
+      updateActivity({ photoError: null });
+    }
     await photos.deleteUnqueuedFiles();
   }
 
@@ -164,8 +170,12 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
   const photoLoop = createSyncLoop({
     runTask: syncPhotos,
     intervalMs: TEMPLATE_INTERVAL_MS,
-    // The record loop finds out whether the server is unreachable, or only the upload failed.
-    onError: refreshKioskData,
+    onError(error) {
+      const apiError = toApiError(error);
+      updateActivity({ photoError: apiError.status === null ? null : apiError });
+      // The record loop finds out whether the server is unreachable, or only the upload failed.
+      refreshKioskData();
+    },
   });
   const loops = [recordLoop, templateLoop, photoLoop];
 

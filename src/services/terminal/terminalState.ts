@@ -6,7 +6,7 @@ import type { TerminalStores } from './terminalStores';
 /** Templates are most of a first sync's bytes. */
 const TEMPLATE_PROGRESS_WEIGHT = 0.9;
 
-export interface TerminalState extends Omit<SyncActivity, 'templateError'> {
+export interface TerminalState extends Omit<SyncActivity, 'templateError' | 'photoError'> {
   /** The site with its settings. Like `terminalId` and `label`, null while not paired. */
   site: SiteResponse | null;
   terminalId: string | null;
@@ -34,13 +34,13 @@ function getFirstSyncProgress({ cache, templates }: TerminalStores): number | nu
 
 export function buildTerminalState(
   stores: TerminalStores,
-  { templateError, ...activity }: SyncActivity = INITIAL_ACTIVITY,
+  { templateError, photoError, ...activity }: SyncActivity = INITIAL_ACTIVITY,
 ): TerminalState {
   const pairing = stores.getPairing();
   const counts = pairing ? stores.queue.getCounts(pairing.site.id) : EMPTY_COUNTS;
   return {
     ...activity,
-    syncError: activity.syncError ?? templateError,
+    syncError: activity.syncError ?? templateError ?? photoError,
     site: pairing?.site ?? null,
     terminalId: pairing?.terminal.id ?? null,
     label: pairing?.terminal.label ?? null,
