@@ -16,7 +16,8 @@ import { useFontScale } from '../../../themes/useFontScale';
 import { useLayoutSize } from '../../../themes/useLayoutSize';
 import { EmployeeIdentity } from '../EmployeeIdentity';
 
-const COLUMN_WIDTH = 108;
+const BADGE_COLUMN_WIDTH = 72;
+const TOTAL_COLUMN_WIDTH = 104;
 
 interface RowProps<Total> {
   total: Total;
@@ -68,7 +69,7 @@ function TotalRow(props: TotalRowProps): ReactElement {
   const styles = useStyles();
   const { isWide } = useLayoutSize();
   const { formatTotal } = useAttendanceText();
-  const columnStyle = [styles.figures, { minWidth: COLUMN_WIDTH * useFontScale() }];
+  const fontScale = useFontScale();
   const percent = (100 * total.totalMinutes) / maxMinutes;
   const badge = needsReview && <Badge tone="warning" label={t('timesheet.review')} />;
   return (
@@ -79,10 +80,12 @@ function TotalRow(props: TotalRowProps): ReactElement {
           <View style={styles.track}>
             <View style={[styles.bar, { width: `${percent}%` }]} />
           </View>
-          <View style={columnStyle}>{badge}</View>
+          <View style={[styles.figures, { minWidth: BADGE_COLUMN_WIDTH * fontScale }]}>
+            {badge}
+          </View>
         </>
       )}
-      <View style={isWide ? columnStyle : styles.figures}>
+      <View style={[styles.figures, isWide && { minWidth: TOTAL_COLUMN_WIDTH * fontScale }]}>
         <Text variant="bodyStrong">{formatTotal(total.totalMinutes)}</Text>
         {needsReview && !isWide ? (
           badge
