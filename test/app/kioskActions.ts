@@ -7,7 +7,7 @@ export function pressDigits(digits: string) {
 }
 
 export function openAdminPrompt() {
-  fireEvent(screen.getByRole('button', { name: 'Administrator access' }), 'longPress');
+  fireEvent(screen.getByRole('button', { name: 'Admin access' }), 'longPress');
 }
 
 /** Requires fake timers. React renders between the steps, as it does on a device. */

@@ -21,7 +21,7 @@ export async function openFaceClock(page: Page) {
 }
 
 export async function openAdminPrompt(page: Page) {
-  await page.getByRole('button', { name: 'Administrator access' }).hover();
+  await page.getByRole('button', { name: 'Admin access' }).hover();
   await page.mouse.down();
   await waitForHeading(page, 'Enter the admin PIN');
   await page.mouse.up();

@@ -47,7 +47,7 @@ test('an imported list with a fixed clock-out exports the right totals', async (
 
   await openTab(page, 'Attendance');
   await pickFieldValue(page, 'Choose a day', startDate);
-  await pressButton(page, 'No clock out');
+  await pressButton(page, 'No clock-out');
   await pickFieldValue(page, 'Time', '17:30');
   await fillField(page, 'Note', 'Confirmed by his manager');
   await pressButton(page, 'Save');

@@ -53,8 +53,8 @@ test.describe('with large text and reduced motion', () => {
     await captureState(page, 'accessibility/settings');
     await openTab(page, 'Attendance');
     await pressButton(page, 'Previous day');
-    await captureWithText(page, 'No clock out', 'day', ['phone', 'tabletPortrait', 'tablet']);
-    await pressButton(page, 'No clock out');
+    await captureWithText(page, 'No clock-out', 'day', ['phone', 'tabletPortrait', 'tablet']);
+    await pressButton(page, 'No clock-out');
     await captureWithText(page, 'Forgot to clock', 'add-clock-out');
     await pressButton(page, 'Close');
     await chooseOption(page, 'Timesheet');

@@ -33,9 +33,9 @@ test('day view', async ({ organisation, openStaffApp }) => {
   await closeSheet(page, 'Ben Larsen');
 
   await pressButton(page, 'Previous day');
-  await captureWithText(page, 'day', 'No clock out', true);
+  await captureWithText(page, 'day', 'No clock-out', true);
   await chooseOption(page, /Needs review/);
-  await captureWithText(page, 'needs-review', 'No clock in');
+  await captureWithText(page, 'needs-review', 'No clock-in');
   await page.getByRole('searchbox').fill('zoe');
   await captureWithText(page, 'no-search-results', 'Nobody found');
 });
@@ -45,7 +45,7 @@ test('1,000 employees', async ({ organisation, openStaffApp }) => {
   const page = await openStaffApp();
   await openTab(page, 'Attendance');
   await pressButton(page, 'Previous day');
-  await captureWithText(page, 'large-day', 'No clock out', true);
+  await captureWithText(page, 'large-day', 'No clock-out', true);
   await chooseOption(page, 'Timesheet');
   await pressButton(page, 'Previous period');
   await captureWithText(page, 'large-timesheet', /^\d+ days$/, true);
@@ -80,7 +80,7 @@ test('punches and corrections', async ({ organisation, openStaffApp }) => {
   await closeSheet(page, /Clock in at/);
   await closeSheet(page, 'Divya Rao');
 
-  await pressButton(page, 'No clock out');
+  await pressButton(page, 'No clock-out');
   await pickFieldValue(page, 'Time', '06:00');
   await chooseOption(page, 'Forgot to clock');
   await pressButton(page, 'Save');

@@ -16,7 +16,7 @@ test('sign-in', async ({ openApp }) => {
   await captureState(page, 'auth/sign-in');
 
   await signIn(page, createUniqueEmail());
-  await expect(page.getByText('Wrong e-mail or password')).toBeVisible();
+  await expect(page.getByText('Wrong e-mail or password.')).toBeVisible();
   await captureState(page, 'auth/sign-in-wrong-password');
 
   await setOnline(page, false);
@@ -37,7 +37,7 @@ test('password reset', async ({ openApp }) => {
   await fillField(page, 'Code', '481902');
   await fillField(page, 'New password', 'a new password');
   await pressButton(page, 'Set password and sign in');
-  await expect(page.getByText('This code is wrong or has expired')).toBeVisible();
+  await expect(page.getByText('This code is wrong or has expired.')).toBeVisible();
   await captureState(page, 'auth/reset-password');
 });
 
@@ -46,7 +46,7 @@ test('first account', async ({ openApp }) => {
   await setRegistrationStatus(page, { isOpen: true, requiresSetupCode: true });
   await pressButton(page, 'Create account');
   await pressButton(page, 'Create admin');
-  await expect(page.getByText('Enter a name')).toBeVisible();
+  await expect(page.getByText('Enter a name.')).toBeVisible();
   await captureState(page, 'auth/create-admin-errors');
 
   await setRegistrationStatus(page, { isOpen: false, requiresSetupCode: false });

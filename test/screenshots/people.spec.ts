@@ -74,7 +74,7 @@ test('people list', async ({ organisation, openStaffApp }) => {
   await captureState(page, 'people/error');
   await page.unrouteAll();
   await pressButton(page, 'Try again');
-  await waitForHeading(page, /No one matches/);
+  await waitForHeading(page, /Nobody matches/);
   await captureState(page, 'people/no-match');
 });
 

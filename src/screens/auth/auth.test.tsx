@@ -48,7 +48,7 @@ describe('sign-in', () => {
 
     await signIn();
 
-    expect(await screen.findByText('Wrong e-mail or password')).toBeOnTheScreen();
+    expect(await screen.findByText('Wrong e-mail or password.')).toBeOnTheScreen();
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('maya@example.com');
   });
 
@@ -67,7 +67,7 @@ describe('sign-in', () => {
     await fillField('Server address', 'http://lintel.test');
     await signIn();
 
-    expect(await screen.findByText('The address must start with https://')).toBeOnTheScreen();
+    expect(await screen.findByText('The address must start with “https://”.')).toBeOnTheScreen();
     expect(api.listRequests('POST /auth/login')).toEqual([]);
   });
 
@@ -130,7 +130,7 @@ describe('first account', () => {
     await fillField('Setup code', 'AAAA-BBBB-CCCC');
     await createAdmin();
 
-    expect(await screen.findByText("This isn't the code that the server shows")).toBeOnTheScreen();
+    expect(await screen.findByText("This isn't the code that the server shows.")).toBeOnTheScreen();
   });
 
   test('closed registration says whom to ask', async () => {

@@ -100,7 +100,7 @@ test('a wrong current password is shown at its field', async () => {
   await fillField('New password', 'a new password');
   await pressButton('Save new password');
 
-  expect(await screen.findByText("This isn't your current password")).toBeOnTheScreen();
+  expect(await screen.findByText("This isn't your current password.")).toBeOnTheScreen();
 });
 
 test('the theme survives a restart', async () => {

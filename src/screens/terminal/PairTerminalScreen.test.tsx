@@ -71,9 +71,9 @@ test('the server receives a hash of the admin PIN', async () => {
 });
 
 test.each([
-  [{ label: '  ' }, 'Enter a name for this terminal'],
-  [{ pin: '1234' }, 'The admin PIN must be 6 digits'],
-  [{ repeatedPin: '135791' }, 'The two PINs are different'],
+  [{ label: '  ' }, 'Enter a name for this terminal.'],
+  [{ pin: '1234' }, 'The admin PIN must be 6 digits.'],
+  [{ repeatedPin: '135791' }, 'The two PINs are different.'],
 ])('%j is refused at its field', async (values, expectedMessage) => {
   const api = await openPairing();
 

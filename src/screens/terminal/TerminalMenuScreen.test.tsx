@@ -28,7 +28,7 @@ async function openMenu(error: FakeApiError) {
   storeAppState(device.storage, { serverUrl: TEST_SERVER_URL, isKioskActive: true });
   await renderApp({ api, device, size: 'tablet' });
 
-  fireEvent(await screen.findByLabelText('Administrator access'), 'longPress');
+  fireEvent(await screen.findByLabelText('Admin access'), 'longPress');
   for (const digit of FAKE_ADMIN_PIN) {
     await pressButton(digit);
   }

@@ -20,7 +20,7 @@ async function lockAdminPrompt() {
 test('a short press on the corner opens nothing', async () => {
   await renderKiosk();
 
-  await pressButton('Administrator access');
+  await pressButton('Admin access');
 
   expect(screen.queryByText('Enter the admin PIN')).toBeNull();
 });

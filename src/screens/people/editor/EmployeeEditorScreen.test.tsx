@@ -72,7 +72,7 @@ describe('a new employee', () => {
 
     await saveAsPinOnly();
 
-    await screen.findByText('Another employee already has this number');
+    await screen.findByText('Another employee already has this number.');
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ben Larsen');
   });
 

@@ -54,7 +54,7 @@ test('a search without a match keeps the search field', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Search name or number'), 'zz');
 
-  await screen.findByText('No one matches “zz”');
+  await screen.findByText('Nobody matches “zz”');
   expect(screen.getByDisplayValue('zz')).toBeOnTheScreen();
 });
 
