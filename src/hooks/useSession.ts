@@ -17,3 +17,7 @@ export function useCurrentUser(): UserResponse {
   }
   return user;
 }
+
+export function useIsAdmin(): boolean {
+  return useAppSelector(state => state.session.user?.role === 'admin');
+}

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useIsAdmin } from '../hooks/useSession';
 import { RollCallAlertFrame } from '../screens/rollCall/RollCallAlertFrame';
 import { attendanceTabScreen } from './routes/attendanceRoutes';
 import { deskTabScreen } from './routes/deskRoutes';
@@ -7,7 +8,6 @@ import { peopleTabScreen } from './routes/peopleRoutes';
 import { settingsTabScreen } from './routes/settingsRoutes';
 import { SiteScope } from './SiteScope';
 import { TabBar } from './TabBar';
-import { useIsAdmin } from './useRouteConditions';
 
 export const StaffTabs = createBottomTabNavigator({
   layout: ({ children }) => <RollCallAlertFrame>{children}</RollCallAlertFrame>,

@@ -12,8 +12,8 @@ import { Touchable } from '../components/buttons/Touchable';
 import { Icon } from '../components/display/Icon';
 import { RingedCircle } from '../components/display/RingedCircle';
 import { Text } from '../components/text/Text';
+import { useIsAdmin } from '../hooks/useSession';
 import { TabBarBackground } from './TabBarBackground';
-import { useIsAdmin } from './useRouteConditions';
 
 const BAR_HEIGHT = 68;
 const CIRCLE_SIZE = 62;

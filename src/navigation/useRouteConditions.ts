@@ -16,7 +16,3 @@ export function useIsStaff(): boolean {
 export function useIsKiosk(): boolean {
   return useAppSelector(selectAppMode) === 'kiosk';
 }
-
-export function useIsAdmin(): boolean {
-  return useAppSelector(state => state.session.user?.role === 'admin');
-}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { getInitials } from '../../services/text/initials';
 import { useTheme } from '../../themes/ThemeProvider';
 import { RADII } from '../../themes/tokens';
 import { Text } from '../text/Text';
@@ -10,15 +11,6 @@ interface AvatarProps {
   photoUri?: string | null;
   size?: number;
   shape?: 'circle' | 'square';
-}
-
-export function getInitials(name: string): string {
-  // Array.from splits by code point, so a surrogate pair stays whole.
-  const letters = name
-    .trim()
-    .split(/\s+/)
-    .map(word => Array.from(word)[0]);
-  return [letters[0], ...letters.slice(1).slice(-1)].join('').toUpperCase();
 }
 
 function hashName(name: string): number {

@@ -22,10 +22,6 @@ interface AttendanceText extends TimeFormat {
   formatRange: (range: DateRange) => string;
 }
 
-export function joinDetails(...details: (string | null)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 function preventLineBreaks(text: string): string {
   return text.replace(/ /g, '\u00a0');
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { RosterEntry } from '../../services/rollCall/roster';
+import { joinDetails } from '../../services/text/joinDetails';
 import { useTimeFormat } from '../useTimeFormat';
 
 interface RosterText {
@@ -17,13 +18,11 @@ export function useRosterText({ person, mark }: RosterEntry, timeZone: string): 
   const visitText = hostName ? t('person.visiting', { host: hostName }) : t('person.visitor');
   return {
     name: name ?? t(`person.unnamed.${kind}`),
-    description: [
+    description: joinDetails(
       status === 'possiblyOnSite' && t('groups.possiblyOnSite'),
       affiliation,
       kind === 'visitor' && (status === 'waiting' ? t('person.waiting') : visitText),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ),
     markText:
       mark && t('person.safe', { time: formatTime(mark.markedAt), name: mark.markedByName }),
   };

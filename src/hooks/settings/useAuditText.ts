@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { AuditChange, AuditEntryResponse } from '../../redux/api/generatedApi';
+import { joinDetails } from '../../services/text/joinDetails';
 import { useCurrentSite } from '../useSession';
 import { useTimeFormat } from '../useTimeFormat';
 
@@ -60,6 +61,6 @@ export function useAuditText(entry: AuditEntryResponse): AuditText {
       ...changes.map(formatChange),
       ...details.map(([field, value]) => `${getLabel(field)}: ${formatValue(field, value)}`),
     ],
-    attribution: `${entry.actorName} · ${formatDateTime(entry.at, 'dayMonthYear')}`,
+    attribution: joinDetails(entry.actorName, formatDateTime(entry.at, 'dayMonthYear')),
   };
 }

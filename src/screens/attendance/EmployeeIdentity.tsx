@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/display/Avatar';
 import { Text } from '../../components/text/Text';
-import { joinDetails, useAttendanceText } from '../../hooks/attendance/useAttendanceText';
+import { useAttendanceText } from '../../hooks/attendance/useAttendanceText';
 import type { EmployeeReference } from '../../services/attendance/shifts';
+import { joinDetails } from '../../services/text/joinDetails';
 
 export function EmployeeIdentity({ employee }: { employee: EmployeeReference }): ReactElement {
   const name = useAttendanceText().getEmployeeName(employee);

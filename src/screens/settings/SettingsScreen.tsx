@@ -8,7 +8,7 @@ import { TabScreen } from '../../components/layout/TabScreen';
 import { Text } from '../../components/text/Text';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useDevice } from '../../hooks/useServices';
-import { useCurrentSite, useCurrentUser } from '../../hooks/useSession';
+import { useCurrentSite, useIsAdmin } from '../../hooks/useSession';
 import { useListSitesQuery } from '../../redux/api/generatedApi';
 import { useLayoutSize } from '../../themes/useLayoutSize';
 import { AccountSection } from './account/AccountSection';
@@ -21,7 +21,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { appVersion } = useDevice();
   const site = useCurrentSite();
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const hasTwoColumns = useLayoutSize().isWide && isAdmin;
   const getErrorText = useErrorText('settings');
   const sitesQuery = useListSitesQuery();

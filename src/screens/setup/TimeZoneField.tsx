@@ -3,14 +3,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Touchable } from '../../components/buttons/Touchable';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { Field } from '../../components/inputs/Field';
-import { FieldValue } from '../../components/inputs/FieldValue';
+import { ListSheetField } from '../../components/inputs/ListSheetField';
 import { OptionRow } from '../../components/inputs/OptionRow';
 import { SearchField } from '../../components/inputs/SearchField';
 import { ItemList } from '../../components/lists/ItemList';
-import { Sheet } from '../../components/sheets/Sheet';
 import { useDevice } from '../../hooks/useServices';
 import { createSearch } from '../../services/search/searchText';
 import { formatTimeZone, formatZoneClock, listTimeZones } from '../../services/site/timeZones';
@@ -59,31 +56,15 @@ function TimeZoneList({ value, onChange }: TimeZoneFieldProps): ReactElement {
 
 export function TimeZoneField({ value, error, onChange }: TimeZoneFieldProps): ReactElement {
   const { t } = useTranslation(['setup', 'common']);
-  const [isOpen, setIsOpen] = useState(false);
-  const label = t('fields.timeZone');
-  const text = formatTimeZone(value);
-
-  function selectZone(timeZone: string): void {
-    setIsOpen(false);
-    onChange(timeZone);
-  }
-
   return (
-    <Field label={label} error={error}>
-      <Touchable aria-label={label} aria-valuetext={text} onPress={() => setIsOpen(true)}>
-        <FieldValue
-          icon={Globe}
-          text={text}
-          placeholder={t('common:field.choose')}
-          isOpen={isOpen}
-          error={error}
-        />
-      </Touchable>
-      {isOpen && (
-        <Sheet hasList title={label} onClose={() => setIsOpen(false)}>
-          <TimeZoneList value={value} onChange={selectZone} />
-        </Sheet>
-      )}
-    </Field>
+    <ListSheetField
+      label={t('fields.timeZone')}
+      icon={Globe}
+      text={formatTimeZone(value)}
+      placeholder={t('common:field.choose')}
+      error={error}
+      renderList={onSelect => <TimeZoneList value={value} onChange={onSelect} />}
+      onChange={onChange}
+    />
   );
 }

@@ -8,8 +8,8 @@ import type { z } from 'zod';
 
 import { NEXT_FIELD_PROPS } from '../../components/inputs/fieldProps';
 import { FormTextField } from '../../components/inputs/FormTextField';
+import { ADMIN_PIN_LENGTH } from '../../services/pin/credentialLimits';
 import {
-  ADMIN_PIN_LENGTH,
   type adminPinFormSchema,
   type labelFormSchema,
   MAX_LABEL_LENGTH,

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
-import { useCurrentSite, useCurrentUser } from '../../hooks/useSession';
+import { useCurrentSite, useIsAdmin } from '../../hooks/useSession';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { LIVE_QUERY_OPTIONS } from '../../redux/api/baseApi';
 import { useListLaggingTerminalsQuery } from '../../redux/api/generatedApi';
@@ -20,7 +20,7 @@ export function TerminalLagBanner({
   const { t } = useTranslation('terminal');
   const navigation = useNavigation();
   // An open sheet would stay above the terminal list.
-  const hasLink = useCurrentUser().role === 'admin' && !isInSheet;
+  const hasLink = useIsAdmin() && !isInSheet;
   const site = useCurrentSite();
   const { formatDateTime } = useTimeFormat(site.timeZone);
   const { currentData } = useListLaggingTerminalsQuery({ siteId: site.id }, LIVE_QUERY_OPTIONS);

@@ -44,20 +44,17 @@ function UpdateSheet<Values extends FieldValues>({
   const { t } = useTranslation(['terminal', 'common']);
   const showToast = useToast();
   const [updateTerminal] = useUpdateTerminalMutation();
-  const { submitForm, isSubmitting, errorText } = useFormSubmit(form, 'terminal', async values => {
+  const { submitForm, sheetProps } = useFormSubmit(form, 'terminal', async values => {
     await updateTerminal({ id: terminal.id, terminalUpdate: await createUpdate(values) }).unwrap();
     showToast(t(`${action}.saved`));
     onClose();
   });
   return (
     <FormSheet
+      {...sheetProps}
       title={t(`${action}.title`)}
       subtitle={subtitle}
       submitLabel={t('common:actions.save')}
-      isDirty={form.formState.isDirty}
-      isSubmitting={isSubmitting}
-      error={errorText}
-      onSubmit={submitForm}
       onClose={onClose}
     >
       <FormProvider {...form}>{renderFields(submitForm)}</FormProvider>

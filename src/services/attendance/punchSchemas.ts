@@ -2,10 +2,9 @@ import moment from 'moment-timezone';
 import { z } from 'zod';
 
 import type { ShiftPunch } from '../../redux/api/generatedApi';
+import { MAX_NOTE_LENGTH } from '../text/textSchemas';
 import { formatSiteTime, getSiteDate } from '../time/formatTime';
 import { resolveLocalTime } from '../time/localTime';
-
-const MAX_NOTE_LENGTH = 500;
 
 export const noteSchema = z.object({
   note: z

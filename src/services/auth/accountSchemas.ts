@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { shortTextSchema } from '../text/textSchemas';
+
 export const RESET_CODE_LENGTH = 6;
 
 export const emailSchema = z
@@ -15,7 +17,7 @@ export const newPasswordSchema = z
   .max(128, 'auth:validation.passwordLength');
 
 export const newAccountSchema = z.object({
-  name: z.string().trim().min(1, 'auth:validation.name').max(120, 'auth:validation.nameTooLong'),
+  name: shortTextSchema.min(1, 'auth:validation.name'),
   email: emailSchema,
   password: newPasswordSchema,
 });

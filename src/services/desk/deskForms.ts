@@ -3,13 +3,12 @@ import { z } from 'zod';
 
 import type { IdType } from '../../redux/api/generatedApi';
 import { emailSchema } from '../auth/accountSchemas';
+import { MAX_NOTE_LENGTH, shortTextSchema } from '../text/textSchemas';
 import { formatSiteTime, getSiteDate } from '../time/formatTime';
 import { resolveLocalTime } from '../time/localTime';
 
 export const ID_TYPES = ['passport', 'driving', 'nationalId', 'other'] as const satisfies IdType[];
 export const ID_CHARACTER_COUNT = 4;
-
-const shortTextSchema = z.string().trim().max(120, 'desk:validation.tooLong');
 
 export const verificationSchema = z.object({
   idType: z.enum(ID_TYPES, 'desk:validation.idType'),
@@ -21,7 +20,7 @@ export const rejectionSchema = z.object({
     .string()
     .trim()
     .min(1, 'desk:validation.reason')
-    .max(500, 'desk:validation.reasonTooLong'),
+    .max(MAX_NOTE_LENGTH, 'desk:validation.reasonTooLong'),
 });
 
 export const invitationSchema = z.object({

@@ -7,31 +7,24 @@ import {
   MAX_PIN_LENGTH,
   MIN_PIN_LENGTH,
 } from '../pin/credentialLimits';
+import { shortTextSchema } from '../text/textSchemas';
 import { getEnrolmentStatus, isConsentRecorded } from './enrolmentStatus';
 import type { FaceCapture } from './faceCapture';
 
-const MAX_NAME_LENGTH = 120;
 const PIN_PATTERN = new RegExp(`^\\d{${MIN_PIN_LENGTH},${MAX_PIN_LENGTH}}$`);
 
 const fieldsSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'people:validation.nameRequired')
-    .max(MAX_NAME_LENGTH, 'people:validation.nameTooLong'),
+  name: shortTextSchema.min(1, 'people:validation.nameRequired'),
   number: z
     .string()
     .trim()
     .min(1, 'people:validation.numberRequired')
     .max(MAX_EMPLOYEE_NUMBER_LENGTH, 'people:validation.numberTooLong'),
-  department: z.string().trim().max(MAX_NAME_LENGTH, 'people:validation.nameTooLong'),
+  department: shortTextSchema,
   email: z
     .string()
     .trim()
-    .refine(
-      email => email === '' || emailSchema.safeParse(email).success,
-      'people:validation.emailInvalid',
-    ),
+    .refine(email => email === '' || emailSchema.safeParse(email).success, 'auth:validation.email'),
   active: z.boolean(),
   hasOvernightShifts: z.boolean(),
   pin: z.string().trim(),

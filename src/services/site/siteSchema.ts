@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
+import { shortTextSchema } from '../text/textSchemas';
 import { isKnownTimeZone } from './timeZones';
 
-const nameSchema = z
-  .string()
-  .trim()
-  .min(1, 'setup:validation.nameRequired')
-  .max(120, 'setup:validation.nameTooLong');
+const nameSchema = shortTextSchema.min(1, 'setup:validation.nameRequired');
 
 export const siteSchema = z.object({
   organisationName: nameSchema,

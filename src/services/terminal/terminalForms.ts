@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const ADMIN_PIN_LENGTH = 6;
+import { ADMIN_PIN_LENGTH } from '../pin/credentialLimits';
+
 export const MAX_LABEL_LENGTH = 60;
 
 export const labelFormSchema = z.object({

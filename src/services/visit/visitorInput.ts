@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
 import type { KioskInvitation } from '../../redux/api/generatedApi';
+import { shortTextSchema } from '../text/textSchemas';
 import { normalizeCode } from './visitCode';
 
 export const INVITATION_CODE_LENGTH = 8;
 const MIN_PHONE_DIGIT_COUNT = 5;
-
-const shortTextSchema = z.string().trim().max(120, 'visitor:validation.tooLong');
 
 /** The limits equal the server's, which would otherwise refuse an offline visit much later. */
 export const visitorDetailsSchema = z.object({

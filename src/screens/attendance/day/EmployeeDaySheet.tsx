@@ -12,7 +12,7 @@ import { ListSkeleton } from '../../../components/feedback/Skeleton';
 import { Card } from '../../../components/layout/Card';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { Sheet } from '../../../components/sheets/Sheet';
-import { joinDetails, useAttendanceText } from '../../../hooks/attendance/useAttendanceText';
+import { useAttendanceText } from '../../../hooks/attendance/useAttendanceText';
 import { useDayFigures } from '../../../hooks/attendance/useDayFigures';
 import { useCorrectedTime } from '../../../hooks/terminal/useCorrectedTime';
 import { useErrorText } from '../../../hooks/useErrorText';
@@ -27,6 +27,7 @@ import {
 } from '../../../services/attendance/shifts';
 import type { EmployeeReference, FlaggedPunch } from '../../../services/attendance/shifts';
 import { createTimeAxis } from '../../../services/attendance/timeline';
+import { joinDetails } from '../../../services/text/joinDetails';
 import { FixFlagSheet } from '../punch/FixFlagSheet';
 import { FlagBanner } from '../punch/FlagBanner';
 import { PunchFormSheet } from '../punch/PunchFormSheet';

@@ -10,12 +10,13 @@ import { ItemList } from '../../../components/lists/ItemList';
 import { ListRow } from '../../../components/lists/ListRow';
 import { getPagingProps } from '../../../components/lists/pagingProps';
 import { Sheet } from '../../../components/sheets/Sheet';
-import { joinDetails, type NamedEmployee } from '../../../hooks/attendance/useAttendanceText';
+import { type NamedEmployee } from '../../../hooks/attendance/useAttendanceText';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useCurrentSite } from '../../../hooks/useSession';
 import { useListEmployeePagesInfiniteQuery } from '../../../redux/api/peopleApi';
 import { createBlankPunchValues } from '../../../services/attendance/punchSchemas';
+import { joinDetails } from '../../../services/text/joinDetails';
 import { NoSearchResults } from '../NoSearchResults';
 import { PunchFormSheet } from './PunchFormSheet';
 

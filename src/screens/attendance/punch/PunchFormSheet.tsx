@@ -45,7 +45,7 @@ export function PunchFormSheet(props: PunchFormSheetProps): ReactElement {
     defaultValues: initialValues,
   });
   const { control } = form;
-  const { submitForm, isSubmitting, errorText } = useFormSubmit(form, 'attendance', savePunch);
+  const { sheetProps } = useFormSubmit(form, 'attendance', savePunch);
   const note = useWatch({ control, name: 'note' });
   const reasons = REASONS.map(reason => t(`form.reasons.${reason}`));
 
@@ -67,13 +67,10 @@ export function PunchFormSheet(props: PunchFormSheetProps): ReactElement {
 
   return (
     <FormSheet
+      {...sheetProps}
       title={title}
       subtitle={getEmployeeName(employee)}
       submitLabel={t('common:actions.save')}
-      isDirty={form.formState.isDirty}
-      isSubmitting={isSubmitting}
-      error={errorText}
-      onSubmit={submitForm}
       onClose={onClose}
     >
       {notice !== undefined && <Banner tone="neutral" message={notice} />}

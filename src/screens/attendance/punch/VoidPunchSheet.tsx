@@ -21,19 +21,16 @@ export function VoidPunchSheet({ punch, onClose }: VoidPunchSheetProps): ReactEl
   const { formatTime, getEmployeeName } = useAttendanceText();
   const [voidPunch] = useVoidPunchMutation();
   const form = useForm({ resolver: zodResolver(noteSchema), defaultValues: { note: '' } });
-  const { submitForm, isSubmitting, errorText } = useFormSubmit(form, 'attendance', punchVoid =>
+  const { sheetProps } = useFormSubmit(form, 'attendance', punchVoid =>
     voidPunch({ id: punch.id, punchVoid }).unwrap().then(onClose),
   );
   return (
     <FormSheet
+      {...sheetProps}
       isDestructive
       title={t('voidForm.title')}
       subtitle={t(`punch.title.${punch.kind}`, { time: formatTime(punch.at) })}
       submitLabel={t('voidForm.submit')}
-      isDirty={form.formState.isDirty}
-      isSubmitting={isSubmitting}
-      error={errorText}
-      onSubmit={submitForm}
       onClose={onClose}
     >
       <Text color="textMuted">{t('voidForm.message', { name: getEmployeeName(punch) })}</Text>

@@ -3,16 +3,13 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Touchable } from '../../../components/buttons/Touchable';
 import { Avatar } from '../../../components/display/Avatar';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryContent } from '../../../components/feedback/QueryContent';
-import { Field } from '../../../components/inputs/Field';
-import { FieldValue } from '../../../components/inputs/FieldValue';
+import { ListSheetField } from '../../../components/inputs/ListSheetField';
 import { SearchField } from '../../../components/inputs/SearchField';
 import { ItemList } from '../../../components/lists/ItemList';
 import { ListRow } from '../../../components/lists/ListRow';
-import { Sheet } from '../../../components/sheets/Sheet';
 import { Text } from '../../../components/text/Text';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useErrorText } from '../../../hooks/useErrorText';
@@ -70,32 +67,23 @@ interface HostFieldProps {
 
 export function HostField({ error, onChange }: HostFieldProps): ReactElement {
   const { t } = useTranslation('desk');
-  const [isOpen, setIsOpen] = useState(false);
   const [hostName, setHostName] = useState<string>();
-  const label = t('host.label');
 
   function selectHost(host: Host): void {
-    setIsOpen(false);
     setHostName(host.name);
     onChange(host.id);
   }
 
   return (
-    <Field label={label} error={error}>
-      <Touchable aria-label={label} aria-valuetext={hostName} onPress={() => setIsOpen(true)}>
-        <FieldValue
-          icon={UserRound}
-          text={hostName}
-          placeholder={t('host.question')}
-          isOpen={isOpen}
-          error={error}
-        />
-      </Touchable>
-      {isOpen && (
-        <Sheet hasList title={t('host.question')} onClose={() => setIsOpen(false)}>
-          <HostList onSelect={selectHost} />
-        </Sheet>
-      )}
-    </Field>
+    <ListSheetField
+      label={t('host.label')}
+      icon={UserRound}
+      text={hostName}
+      placeholder={t('host.question')}
+      sheetTitle={t('host.question')}
+      error={error}
+      renderList={onSelect => <HostList onSelect={onSelect} />}
+      onChange={selectHost}
+    />
   );
 }

@@ -12,7 +12,7 @@ import { useToast } from '../../../components/feedback/ToastProvider';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { Text } from '../../../components/text/Text';
 import { useErrorText } from '../../../hooks/useErrorText';
-import { useCurrentSite, useCurrentUser } from '../../../hooks/useSession';
+import { useCurrentSite, useIsAdmin } from '../../../hooks/useSession';
 import { useSiteToday } from '../../../hooks/useSiteToday';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import {
@@ -38,7 +38,7 @@ export function InvitationDetail({ invitation, onErased }: InvitationDetailProps
   const showToast = useToast();
   const getErrorText = useErrorText('desk');
   const { formatDateTime } = useTimeFormat(useCurrentSite().timeZone);
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const state = getInvitationState(invitation, useSiteToday());
   const [sendResend, resend] = useResendInvitationMutation();
   const [sendCancellation, cancellation] = useCancelInvitationMutation();

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ErrorText } from '../../../components/feedback/ErrorText';
 import { DateTimeField } from '../../../components/inputs/DateTimeField';
 import { FieldRow } from '../../../components/inputs/FieldRow';
 import { useDevice } from '../../../hooks/useServices';
@@ -25,30 +23,23 @@ export function ScheduleFields({ value, error, onChange }: ScheduleFieldsProps):
   const { DateTimeDialog } = useDevice();
   const today = useSiteToday();
   return (
-    <View style={styles.fields}>
-      <FieldRow>
-        <DateTimeField
-          Dialog={DateTimeDialog}
-          mode="date"
-          label={t('invite.date')}
-          value={value.date}
-          minimumDate={today}
-          maximumDate={addDays(today, MAX_LEAD_DAYS)}
-          onChange={date => onChange({ ...value, date })}
-        />
-        <DateTimeField
-          Dialog={DateTimeDialog}
-          mode="time"
-          label={t('invite.time')}
-          value={value.time}
-          onChange={time => onChange({ ...value, time })}
-        />
-      </FieldRow>
-      {error !== undefined && <ErrorText error={error} />}
-    </View>
+    <FieldRow error={error}>
+      <DateTimeField
+        Dialog={DateTimeDialog}
+        mode="date"
+        label={t('invite.date')}
+        value={value.date}
+        minimumDate={today}
+        maximumDate={addDays(today, MAX_LEAD_DAYS)}
+        onChange={date => onChange({ ...value, date })}
+      />
+      <DateTimeField
+        Dialog={DateTimeDialog}
+        mode="time"
+        label={t('invite.time')}
+        value={value.time}
+        onChange={time => onChange({ ...value, time })}
+      />
+    </FieldRow>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: 8 },
-});

@@ -21,20 +21,18 @@ interface RejectSheetProps {
 export function RejectSheet({ name, onReject, onClose }: RejectSheetProps): ReactElement {
   const { t } = useTranslation('desk');
   const form = useForm({ resolver: zodResolver(rejectionSchema), defaultValues: { reason: '' } });
-  const { submitForm, isSubmitting, errorText } = useFormSubmit(form, 'desk', onReject);
+  const { sheetProps } = useFormSubmit(form, 'desk', onReject);
   const { field } = useController({ control: form.control, name: 'reason' });
   const commonReasons: string[] = COMMON_REASONS.map(reason => t(`reject.reasons.${reason}`));
 
   return (
     <FormSheet
+      {...sheetProps}
       isDestructive
       title={t('reject.title', { name })}
       subtitle={t('reject.message')}
       submitLabel={t('reject.confirm')}
       isDirty={field.value !== '' && !commonReasons.includes(field.value)}
-      isSubmitting={isSubmitting}
-      error={errorText}
-      onSubmit={submitForm}
       onClose={onClose}
     >
       <ChipGroup

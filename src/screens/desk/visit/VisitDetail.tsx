@@ -14,7 +14,7 @@ import { useToast } from '../../../components/feedback/ToastProvider';
 import { useVisitDecision } from '../../../hooks/desk/useVisitDecision';
 import { useVisitText } from '../../../hooks/desk/useVisitText';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useCurrentUser } from '../../../hooks/useSession';
+import { useIsAdmin } from '../../../hooks/useSession';
 import type { VisitRejection, VisitResponse } from '../../../redux/api/generatedApi';
 import { verificationSchema } from '../../../services/desk/deskForms';
 import { isVisitOpen } from '../../../services/desk/visitTimeline';
@@ -37,7 +37,7 @@ interface VisitDetailProps {
 export function VisitDetail({ visit, onDecided }: VisitDetailProps): ReactElement {
   const { t } = useTranslation('desk');
   const showToast = useToast();
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = useIsAdmin();
   const { name } = useVisitText(visit);
   const { verifyVisit, rejectVisit, conflictText } = useVisitDecision(visit);
   const [openSheet, setOpenSheet] = useState<'reject' | 'checkout' | 'erase' | null>(null);

@@ -9,6 +9,7 @@ import { useCurrentSite } from '../../../hooks/useSession';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import type { VisitResponse } from '../../../redux/api/generatedApi';
 import { isVisitOpen } from '../../../services/desk/visitTimeline';
+import { joinDetails } from '../../../services/text/joinDetails';
 
 export function VisitFacts({ visit }: { visit: VisitResponse }): ReactElement {
   const { t } = useTranslation('desk');
@@ -16,7 +17,7 @@ export function VisitFacts({ visit }: { visit: VisitResponse }): ReactElement {
   const { code, checkInAt, visitor } = visit;
   const arrivalText = isVisitOpen(visit)
     ? t('detail.codeAndTime', { code, time: formatTime(checkInAt) })
-    : `${code} · ${formatInstantDate(checkInAt, 'dayMonthYear')}`;
+    : joinDetails(code, formatInstantDate(checkInAt, 'dayMonthYear'));
   return (
     <>
       <IconText icon={Clock} text={arrivalText} />

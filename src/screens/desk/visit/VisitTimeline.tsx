@@ -13,6 +13,7 @@ import { useCurrentSite } from '../../../hooks/useSession';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import type { VisitResponse } from '../../../redux/api/generatedApi';
 import { listVisitEvents, type VisitEventType } from '../../../services/desk/visitTimeline';
+import { joinDetails } from '../../../services/text/joinDetails';
 import { getSiteDate } from '../../../services/time/formatTime';
 
 const EVENT_MARKERS: Record<VisitEventType, Pick<TimelineEvent, 'icon' | 'tone'>> = {
@@ -56,7 +57,7 @@ export function VisitTimeline({ visit }: { visit: VisitResponse }): ReactElement
       getSiteDate(at, timeZone) === checkInDate
         ? formatTime(at)
         : formatDateTime(at, 'dayMonthYear'),
-    detail: detailLines[type].filter(Boolean).join(' · '),
+    detail: joinDetails(...detailLines[type]),
   }));
 
   return <EventTimeline title={t('timeline.title')} events={events} />;

@@ -9,8 +9,8 @@ import { KioskScreen } from '../../../components/layout/KioskScreen';
 import { useIdleTimeout } from '../../../hooks/kiosk/useIdleTimeout';
 import { useReturnHome } from '../../../hooks/kiosk/useReturnHome';
 import { useServices } from '../../../hooks/useServices';
+import { ADMIN_PIN_LENGTH } from '../../../services/pin/credentialLimits';
 import type { PinRejection } from '../../../services/pin/pinChecks';
-import { ADMIN_PIN_LENGTH } from '../../../services/terminal/terminalForms';
 import { KeypadLayout } from './KeypadLayout';
 import { usePinRejectionText } from './usePinRejectionText';
 

@@ -6,6 +6,7 @@ import { Badge } from '../../../components/display/Badge';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Text } from '../../../components/text/Text';
 import type { ImportRow } from '../../../redux/api/generatedApi';
+import { joinDetails } from '../../../services/text/joinDetails';
 
 const TONES_BY_ACTION = {
   create: 'success',
@@ -17,12 +18,12 @@ const TONES_BY_ACTION = {
 export function PreviewRow({ row }: { row: ImportRow }): ReactElement {
   const { t } = useTranslation('people');
   const { rowNumber, number, name, department, email, action, error, previousName } = row;
-  const details = [t('import.rowNumber', { rowNumber }), number, department, email];
+  const details = joinDetails(t('import.rowNumber', { rowNumber }), number, department, email);
   return (
     <View accessible>
       <ListRow
         title={name ?? t('import.noName')}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={details}
         trailing={<Badge tone={TONES_BY_ACTION[action]} label={t(`import.actions.${action}`)} />}
       />
       {error !== null && (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IconText } from '../../../components/display/IconText';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import type { RollCallState } from '../../../services/rollCall/rollCallState';
+import { joinDetails } from '../../../services/text/joinDetails';
 
 const MINUTE_MS = 60_000;
 const MAX_RELATIVE_MINUTES = 24 * 60;
@@ -42,7 +43,7 @@ export function ListAge({ state, timeZone }: ListAgeProps): ReactElement {
       variant="caption"
       icon={syncError ? CloudOff : RefreshCw}
       color={syncError ? 'warning' : 'textMuted'}
-      text={syncError ? [t('sync.offline'), getText()].join(' · ') : getText()}
+      text={joinDetails(syncError && t('sync.offline'), getText())}
     />
   );
 }

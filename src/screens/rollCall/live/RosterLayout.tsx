@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScrollColumn } from '../../../components/layout/ScrollColumn';
 import { TwoPanes } from '../../../components/layout/TwoPanes';
 import { SectionedList } from '../../../components/lists/SectionedList';
-import { useIsKeyboardVisible } from '../../../hooks/visitor/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import type { RollCallService } from '../../../services/rollCall/rollCallService';
 import { groupRoster, type RosterEntry } from '../../../services/rollCall/roster';
 import { useLayoutSize } from '../../../themes/useLayoutSize';

@@ -10,6 +10,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { useCurrentSite } from '../../../hooks/useSession';
 import type { SiteResponse } from '../../../redux/api/generatedApi';
 import { formatTimeZone } from '../../../services/site/timeZones';
+import { joinDetails } from '../../../services/text/joinDetails';
 import { SettingsSection } from '../SettingsSection';
 import { AgreementSheet } from './AgreementSheet';
 import { SiteFormSheet } from './SiteFormSheet';
@@ -33,7 +34,7 @@ export function SiteSection({ sites, isAdmin }: SiteSectionProps): ReactElement 
         <ListRow
           icon={MapPin}
           title={site.name}
-          subtitle={`${site.organisationName} · ${formatTimeZone(site.timeZone)}`}
+          subtitle={joinDetails(site.organisationName, formatTimeZone(site.timeZone))}
           hasChevron={isAdmin}
           onPress={isAdmin ? () => setOpenSheet('edit') : undefined}
         />

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/buttons/Button';
-import { getInitials } from '../../../components/display/Avatar';
 import { SplitSummary } from '../../../components/display/SplitSummary';
 import { KioskMessage } from '../../../components/feedback/KioskMessage';
 import { Card } from '../../../components/layout/Card';
 import { useKioskSite } from '../../../hooks/terminal/useTerminalState';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import type { KioskVisit } from '../../../redux/api/generatedApi';
+import { getInitials } from '../../../services/text/initials';
 
 interface VisitConfirmationProps {
   visit: KioskVisit;
