@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import {
   addAttendanceRoutes,
   createAttendanceRows,
@@ -7,7 +5,7 @@ import {
 } from '../../dev/fakeApi/attendanceRoutes';
 import { createFakeApi, type FakeApi } from '../../dev/fakeApi/createFakeApi';
 import { addPeopleRoutes } from '../../dev/fakeApi/peopleRoutes';
-import { fillField, pressButton } from './interactions';
+import { openTab } from './interactions';
 import { renderApp, type RenderOptions } from './renderApp';
 import { createTestDevice } from './testDevice';
 
@@ -18,17 +16,8 @@ export async function renderAttendance(rows = createAttendanceRows(), options: R
   addAttendanceRoutes(api, rows);
   const device = createTestDevice({ now: FAKE_ATTENDANCE_TIME });
   const app = await renderApp({ api, device, role: 'admin', ...options });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Attendance' }));
+  await openTab('Attendance');
   return { ...app, rows };
-}
-
-export async function chooseOption(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
-export async function pickDateTime(fieldName: string, value: string) {
-  await pressButton(fieldName);
-  await fillField('System picker', value);
 }
 
 export function getLastQuery(api: FakeApi, route: string) {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from './interactions';
+import { chooseOption, fillField, pressButton } from './interactions';
 import { advanceTime } from './kioskActions';
 import { type KioskOptions, renderKiosk } from './renderKiosk';
 
@@ -31,7 +31,7 @@ export async function advanceToHostStep() {
   await pressButton('Check in');
   await fillField('Full name', ' Lena Fischer ');
   await fillField('Company', 'Brightside Ltd');
-  fireEvent.press(screen.getByRole('radio', { name: 'Meeting' }));
+  await chooseOption('Meeting');
   await pressButton('Continue');
   await screen.findByText('Who are you visiting?');
 }

@@ -29,10 +29,6 @@ export function buildDayPunches(employeeId: string, date: string, times: string[
   return times.map((time, index) => buildPunch(employeeId, index % 2 ? 'out' : 'in', date, time));
 }
 
-export function chooseOption(page: Page, name: string | RegExp) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
 export async function pickFieldValue(page: Page, fieldName: string, value: string) {
   await pressButton(page, fieldName);
   await pickDateTime(page, value);

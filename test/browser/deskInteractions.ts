@@ -7,10 +7,6 @@ export async function enterPassport(page: Page, idLast4 = '7K2Q') {
   await fillField(page, 'Last 4 characters of the ID', idLast4);
 }
 
-export function getHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true });
-}
-
 export async function sendInvitation(desk: Page, visitorName: string, address: string) {
   await pressButton(desk, 'Invite');
   await fillField(desk, "Visitor's name", visitorName);

@@ -15,6 +15,18 @@ export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }
 
+export function chooseOption(page: Page, name: string | RegExp) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+export function getHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+export function waitForHeading(page: Page, name: string | RegExp) {
+  return page.getByRole('heading', { name }).waitFor({ timeout: 90_000 });
+}
+
 export async function signIn(page: Page, email: string, password = PASSWORD) {
   await fillField(page, 'E-mail', email);
   await fillField(page, 'Password', password);

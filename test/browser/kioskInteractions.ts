@@ -3,11 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { HeadMotion } from '../../dev/standIns/camera/headMotion';
 import type { SamplePortrait } from '../../dev/standIns/camera/previewCamera';
 import { showPortrait } from './deviceControls';
-import { pressButton } from './interactions';
-
-export function waitForHeading(page: Page, name: string | RegExp) {
-  return page.getByRole('heading', { name }).waitFor({ timeout: 90_000 });
-}
+import { pressButton, waitForHeading } from './interactions';
 
 /** Waits for the home screen of a terminal that has its site's data and an empty queue. */
 export async function waitForSyncedKiosk(page: Page) {

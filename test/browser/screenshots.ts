@@ -3,6 +3,9 @@ import sharp from 'sharp';
 
 import { SCREEN_SIZES, type ScreenSize } from '../../dev/preview/screenSizes';
 
+export const ALL_SIZES: ScreenSize[] = ['phone', 'tabletPortrait', 'tablet'];
+export const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Torre';
+
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const THEMES = ['light', 'dark'] as const;
 const GAP = 16;
@@ -52,7 +55,7 @@ export async function captureState(
 
 /** Returns a function that waits for `text`, and then captures `<area>/<name>`. */
 export function createAreaCapture(area: string) {
-  return async (page: Page, text: string, name: string, sizes?: ScreenSize[]) => {
+  return async (page: Page, text: string | RegExp, name: string, sizes?: ScreenSize[]) => {
     await page.getByText(text).filter({ visible: true }).first().waitFor();
     await captureState(page, `${area}/${name}`, sizes);
   };

@@ -1,15 +1,19 @@
 import type { Page } from '@playwright/test';
 
-import { fillField, pressButton } from './interactions';
-import { openAdminPrompt, pressDigits, submitDigits, waitForHeading } from './kioskInteractions';
+import { fillField, pressButton, waitForHeading } from './interactions';
+import { openAdminPrompt, pressDigits, submitDigits } from './kioskInteractions';
 import { ADMIN_PIN, EMPLOYEE_PIN } from './organisation';
+
+export async function submitPinPunch(page: Page, employeeNumber: string) {
+  await pressButton(page, 'Employee clock');
+  await pressButton(page, "I don't use face clock");
+  await submitDigits(page, employeeNumber);
+  await submitDigits(page, EMPLOYEE_PIN);
+}
 
 /** Clocks a PIN-only employee, and waits for the kiosk to return to its home screen. */
 export async function clockByPin(page: Page, { number, name }: { number: string; name: string }) {
-  await pressButton(page, 'Employee clock');
-  await pressButton(page, "I don't use face clock");
-  await submitDigits(page, number);
-  await submitDigits(page, EMPLOYEE_PIN);
+  await submitPinPunch(page, number);
   await waitForHeading(page, name);
   await waitForHeading(page, /^Welcome to/);
 }

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { SamplePortrait } from '../../dev/standIns/camera/previewCamera';
 import { showPortrait } from './deviceControls';
-import { fillField, pressButton } from './interactions';
-import { setHeadMotion, waitForHeading } from './kioskInteractions';
+import { chooseOption, fillField, pressButton, waitForHeading } from './interactions';
+import { setHeadMotion } from './kioskInteractions';
 
 interface CheckInOptions {
   name?: string;
@@ -22,7 +22,7 @@ export async function openVisitorAction(
 export async function fillDetails(kiosk: Page, name = 'Lena Fischer', company = 'Brightside Ltd') {
   await fillField(kiosk, 'Full name', name);
   await fillField(kiosk, 'Company', company);
-  await kiosk.getByRole('radio', { name: 'Meeting' }).click();
+  await chooseOption(kiosk, 'Meeting');
 }
 
 export async function selectHost(kiosk: Page, name = 'Amara Okafor') {

@@ -2,12 +2,18 @@ import { expect, type Page } from '@playwright/test';
 
 import { showPortrait } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
-import { createAdmin, fillField, openTab, pressButton, signIn } from '../browser/interactions';
+import {
+  createAdmin,
+  fillField,
+  openTab,
+  pressButton,
+  signIn,
+  waitForHeading,
+} from '../browser/interactions';
 import {
   openAdminPrompt,
   openFaceClock,
   pressDigits,
-  waitForHeading,
   waitForSyncedKiosk,
 } from '../browser/kioskInteractions';
 import { waitForEmail } from '../browser/mailbox';

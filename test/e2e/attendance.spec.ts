@@ -6,14 +6,9 @@ import type { EmployeePage } from '../../src/redux/api/generatedApi';
 import { getPresetRanges } from '../../src/services/attendance/periods';
 import { hashPin } from '../../src/services/pin/pinHash';
 import { addDays } from '../../src/services/time/dateRanges';
-import {
-  buildDayPunches,
-  chooseOption,
-  getToday,
-  pickFieldValue,
-} from '../browser/attendanceInteractions';
+import { buildDayPunches, getToday, pickFieldValue } from '../browser/attendanceInteractions';
 import { test } from '../browser/fixtures';
-import { fillField, openTab, pressButton } from '../browser/interactions';
+import { chooseOption, fillField, openTab, pressButton } from '../browser/interactions';
 import { EMPLOYEE_PIN, type Organisation } from '../browser/organisation';
 import { chooseStaffList } from '../browser/peopleInteractions';
 

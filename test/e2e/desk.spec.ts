@@ -5,9 +5,9 @@ import decodeQrCode from 'jsqr';
 import sharp from 'sharp';
 
 import { test } from '../browser/deskFixtures';
-import { enterPassport, getHeading, sendInvitation } from '../browser/deskInteractions';
+import { enterPassport, sendInvitation } from '../browser/deskInteractions';
 import { setOnline } from '../browser/deviceControls';
-import { openTab, pressButton } from '../browser/interactions';
+import { chooseOption, getHeading, openTab, pressButton } from '../browser/interactions';
 import { listEmails, readAttachment, waitForEmail } from '../browser/mailbox';
 import { createUniqueEmail } from '../browser/organisation';
 
@@ -118,7 +118,7 @@ test('an erased visitor is gone from the exported log', async ({ lobby, openStaf
   await expect(getHeading(page, 'Erased visitor')).toBeVisible();
 
   await pressButton(page, 'Export');
-  await page.getByRole('radio', { name: /CSV/ }).click();
+  await chooseOption(page, /CSV/);
   const download = page.waitForEvent('download');
   await pressButton(page, 'Share file');
 

@@ -6,13 +6,12 @@ import type { PunchPage } from '../../src/redux/api/generatedApi';
 import { getSiteDate } from '../../src/services/time/formatTime';
 import { showPortrait } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
-import { pressButton } from '../browser/interactions';
+import { pressButton, waitForHeading } from '../browser/interactions';
 import {
   openFaceClock,
   setHeadMotion,
   showStillPrint,
   submitDigits,
-  waitForHeading,
   waitForSyncedKiosk,
 } from '../browser/kioskInteractions';
 import { EMPLOYEE_PIN, type Organisation } from '../browser/organisation';

@@ -4,8 +4,8 @@ import { runQuery } from '../../dev/stack/database';
 import { STORE_IDS } from '../../src/services/terminal/terminalStores';
 import { setOnline, showPortrait } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
-import { pressButton, signIn } from '../browser/interactions';
-import { waitForHeading, waitForSyncedKiosk } from '../browser/kioskInteractions';
+import { pressButton, signIn, waitForHeading } from '../browser/interactions';
+import { waitForSyncedKiosk } from '../browser/kioskInteractions';
 import type { Organisation } from '../browser/organisation';
 import { clockByPin, openTerminalMenu, submitPairing } from '../browser/terminalInteractions';
 

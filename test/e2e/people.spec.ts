@@ -3,8 +3,8 @@ import { expect } from '@playwright/test';
 import type { TemplatePage } from '../../src/redux/api/generatedApi';
 import { showPortrait } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
-import { fillField, openTab, pressButton } from '../browser/interactions';
-import { openFaceClock, waitForHeading } from '../browser/kioskInteractions';
+import { fillField, openTab, pressButton, waitForHeading } from '../browser/interactions';
+import { openFaceClock } from '../browser/kioskInteractions';
 import { EMPLOYEE_PIN, type Organisation } from '../browser/organisation';
 import {
   chooseStaffList,

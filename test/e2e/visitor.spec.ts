@@ -5,10 +5,10 @@ import { SAMPLE_PORTRAIT_PATHS } from '../../dev/standIns/camera/photoFiles';
 import type { SamplePortrait } from '../../dev/standIns/camera/previewCamera';
 import type { VisitPage } from '../../src/redux/api/generatedApi';
 import { test as deskTest } from '../browser/deskFixtures';
-import { enterPassport, getHeading, sendInvitation } from '../browser/deskInteractions';
+import { enterPassport, sendInvitation } from '../browser/deskInteractions';
 import { setOnline, showImage } from '../browser/deviceControls';
-import { pressButton } from '../browser/interactions';
-import { setHeadMotion, waitForHeading, waitForSyncedKiosk } from '../browser/kioskInteractions';
+import { getHeading, pressButton, waitForHeading } from '../browser/interactions';
+import { setHeadMotion, waitForSyncedKiosk } from '../browser/kioskInteractions';
 import { readAttachment, waitForEmail } from '../browser/mailbox';
 import { createUniqueEmail, type Organisation } from '../browser/organisation';
 import {

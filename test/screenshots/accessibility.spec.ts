@@ -1,21 +1,19 @@
 import type { Page } from '@playwright/test';
 
 import { applyAccessibilitySettings } from '../browser/accessibilitySettings';
-import { chooseOption } from '../browser/attendanceInteractions';
 import { seedAttendance } from '../browser/attendanceSeed';
 import { test } from '../browser/fixtures';
-import { openTab, pressButton } from '../browser/interactions';
+import { chooseOption, openTab, pressButton, waitForHeading } from '../browser/interactions';
 import {
   openFaceClock,
   pressDigits,
   setHeadMotion,
   showStillPrint,
-  waitForHeading,
   waitForSyncedKiosk,
 } from '../browser/kioskInteractions';
 import { createLobby } from '../browser/lobby';
 import { installPausableTime, runWithTimePaused } from '../browser/pausableTime';
-import { captureState, createAreaCapture } from '../browser/screenshots';
+import { ALL_SIZES, captureState, createAreaCapture } from '../browser/screenshots';
 import {
   acceptAgreement,
   capturePhoto,
@@ -23,7 +21,7 @@ import {
   selectHost,
 } from '../browser/visitorInteractions';
 
-const captureWithText = createAreaCapture('accessibility');
+const captureWhenShown = createAreaCapture('accessibility');
 
 async function prepareKiosk(page: Page) {
   await applyAccessibilitySettings(page);
@@ -46,20 +44,20 @@ test.describe('with large text and reduced motion', () => {
     const page = await openStaffApp();
     await applyAccessibilitySettings(page);
 
-    await captureWithText(page, 'Ben Larsen', 'people');
+    await captureWhenShown(page, 'Ben Larsen', 'people');
     await openTab(page, 'Visitors');
-    await captureWithText(page, 'Omar Haddad', 'desk');
+    await captureWhenShown(page, 'Omar Haddad', 'desk');
     await openTab(page, 'Settings');
     await captureState(page, 'accessibility/settings');
     await openTab(page, 'Attendance');
     await pressButton(page, 'Previous day');
-    await captureWithText(page, 'No clock-out', 'day', ['phone', 'tabletPortrait', 'tablet']);
+    await captureWhenShown(page, 'No clock-out', 'day', ALL_SIZES);
     await pressButton(page, 'No clock-out');
-    await captureWithText(page, 'Forgot to clock', 'add-clock-out');
+    await captureWhenShown(page, 'Forgot to clock', 'add-clock-out');
     await pressButton(page, 'Close');
     await chooseOption(page, 'Timesheet');
     await pressButton(page, 'Previous period');
-    await captureWithText(page, 'Ben Larsen', 'timesheet', ['phone', 'tabletPortrait', 'tablet']);
+    await captureWhenShown(page, 'Ben Larsen', 'timesheet', ALL_SIZES);
   });
 
   test('clocking', async ({ organisation, openKiosk }) => {

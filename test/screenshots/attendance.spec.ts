@@ -2,22 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { runQuery } from '../../dev/stack/database';
 import { addDays } from '../../src/services/time/dateRanges';
-import { chooseOption, getToday, pickFieldValue } from '../browser/attendanceInteractions';
+import { getToday, pickFieldValue } from '../browser/attendanceInteractions';
 import { seedAttendance, seedLargeSite } from '../browser/attendanceSeed';
 import { test } from '../browser/fixtures';
-import { openTab, pressButton } from '../browser/interactions';
-import { captureState } from '../browser/screenshots';
+import { chooseOption, openTab, pressButton } from '../browser/interactions';
+import { ALL_SIZES, captureState, createAreaCapture } from '../browser/screenshots';
 
-async function captureWithText(
-  page: Page,
-  name: string,
-  text: string | RegExp,
-  isMainScreen = false,
-) {
-  await page.getByText(text).filter({ visible: true }).last().waitFor();
-  const sizes = ['phone', 'tablet', 'tabletPortrait'] as const;
-  await captureState(page, `attendance/${name}`, sizes.slice(0, isMainScreen ? 3 : 2));
-}
+const captureWhenShown = createAreaCapture('attendance');
 
 function closeSheet(page: Page, title: string | RegExp) {
   return pressButton(page.getByRole('dialog', { name: title }), 'Close');
@@ -27,17 +18,17 @@ test('day view', async ({ organisation, openStaffApp }) => {
   await seedAttendance(organisation);
   const page = await openStaffApp();
   await openTab(page, 'Attendance');
-  await captureWithText(page, 'today', 'Check time');
+  await captureWhenShown(page, 'Check time', 'today');
   await pressButton(page, /Ben Larsen/);
-  await captureWithText(page, 'clock-skew', /The terminal recorded/);
+  await captureWhenShown(page, /The terminal recorded/, 'clock-skew');
   await closeSheet(page, 'Ben Larsen');
 
   await pressButton(page, 'Previous day');
-  await captureWithText(page, 'day', 'No clock-out', true);
+  await captureWhenShown(page, 'No clock-out', 'day', ALL_SIZES);
   await chooseOption(page, /Needs review/);
-  await captureWithText(page, 'needs-review', 'No clock-in');
+  await captureWhenShown(page, 'No clock-in', 'needs-review');
   await page.getByRole('searchbox').fill('zoe');
-  await captureWithText(page, 'no-search-results', 'Nobody found');
+  await captureWhenShown(page, 'Nobody found', 'no-search-results');
 });
 
 test('1,000 employees', async ({ organisation, openStaffApp }) => {
@@ -45,10 +36,10 @@ test('1,000 employees', async ({ organisation, openStaffApp }) => {
   const page = await openStaffApp();
   await openTab(page, 'Attendance');
   await pressButton(page, 'Previous day');
-  await captureWithText(page, 'large-day', 'No clock-out', true);
+  await captureWhenShown(page, 'No clock-out', 'large-day', ALL_SIZES);
   await chooseOption(page, 'Timesheet');
   await pressButton(page, 'Previous period');
-  await captureWithText(page, 'large-timesheet', /^\d+ days$/, true);
+  await captureWhenShown(page, /^\d+ days$/, 'large-timesheet', ALL_SIZES);
 });
 
 test('punches and corrections', async ({ organisation, openStaffApp }) => {
@@ -64,17 +55,17 @@ test('punches and corrections', async ({ organisation, openStaffApp }) => {
   await closeSheet(page, 'Chen Wei');
 
   await pressButton(page, /Divya Rao/);
-  await captureWithText(page, 'employee-day', 'Voided');
+  await captureWhenShown(page, 'Voided', 'employee-day');
   await pressButton(page, /12:00 Clock in/);
-  await captureWithText(page, 'punch-history', /Edited by/);
+  await captureWhenShown(page, /Edited by/, 'punch-history');
   await pressButton(page, 'Void');
-  await captureWithText(page, 'void', 'Void this punch?');
+  await captureWhenShown(page, 'Void this punch?', 'void');
   await closeSheet(page, 'Void this punch?');
   await pressButton(page, 'Edit');
   await pickFieldValue(page, 'Date', '2025-10-26');
   await pickFieldValue(page, 'Time', '01:30');
   await pressButton(page, 'Save');
-  await captureWithText(page, 'edit-repeated-time', 'Choose which one it was.');
+  await captureWhenShown(page, 'Choose which one it was.', 'edit-repeated-time');
   await closeSheet(page, 'Edit punch');
   await pressButton(page, 'Discard');
   await closeSheet(page, /Clock in at/);
@@ -84,12 +75,12 @@ test('punches and corrections', async ({ organisation, openStaffApp }) => {
   await pickFieldValue(page, 'Time', '06:00');
   await chooseOption(page, 'Forgot to clock');
   await pressButton(page, 'Save');
-  await captureWithText(page, 'add-clock-out', /after the clock-in/);
+  await captureWhenShown(page, /after the clock-in/, 'add-clock-out');
   await pickFieldValue(page, 'Time', '17:30');
   await pressButton(page, 'Save');
-  await captureWithText(page, 'saved', 'Punch saved');
+  await captureWhenShown(page, 'Punch saved', 'saved');
   await pressButton(page, 'Add punch');
-  await captureWithText(page, 'employee-picker', 'Hana Sato');
+  await captureWhenShown(page, 'Hana Sato', 'employee-picker');
 });
 
 test('timesheets and export', async ({ organisation, openStaffApp }) => {
@@ -98,9 +89,9 @@ test('timesheets and export', async ({ organisation, openStaffApp }) => {
   await openTab(page, 'Attendance');
   await chooseOption(page, 'Timesheet');
   await pressButton(page, 'Previous period');
-  await captureWithText(page, 'timesheet', /^\d+ days$/, true);
+  await captureWhenShown(page, /^\d+ days$/, 'timesheet', ALL_SIZES);
   await pressButton(page, 'Export');
-  await captureWithText(page, 'export', 'Export timesheet');
+  await captureWhenShown(page, 'Export timesheet', 'export');
   await closeSheet(page, 'Export timesheet');
 
   await pressButton(page, /Fernanda/);
@@ -109,25 +100,25 @@ test('timesheets and export', async ({ organisation, openStaffApp }) => {
   await captureState(page, 'attendance/period');
   await pressButton(page, 'Show timesheet');
   await page.getByRole('slider').click();
-  await captureWithText(page, 'employee-timesheet', 'Open day');
+  await captureWhenShown(page, 'Open day', 'employee-timesheet');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Choose a period');
   await pickFieldValue(page, 'From', addDays(getToday(), -360));
   await pressButton(page, 'Show timesheet');
   await chooseOption(page, 'Departments');
-  await captureWithText(page, 'year-by-department', 'No department', true);
+  await captureWhenShown(page, 'No department', 'year-by-department', ALL_SIZES);
   await pressButton(page, /^Design/);
-  await captureWithText(page, 'one-department', /^\d+ days$/);
+  await captureWhenShown(page, /^\d+ days$/, 'one-department');
 });
 
 test('empty, loading and failed states', async ({ organisation, openStaffApp }) => {
   const page = await openStaffApp();
   await openTab(page, 'Attendance');
   await chooseOption(page, 'Timesheet');
-  await captureWithText(page, 'timesheet-empty', 'No hours in this period');
+  await captureWhenShown(page, 'No hours in this period', 'timesheet-empty');
   await chooseOption(page, 'Day');
-  await captureWithText(page, 'day-empty', 'No punches on this day');
+  await captureWhenShown(page, 'No punches on this day', 'day-empty');
 
   await seedAttendance(organisation);
   await runQuery(
@@ -140,9 +131,9 @@ test('empty, loading and failed states', async ({ organisation, openStaffApp }) 
   await page.getByText('Check time').waitFor();
   await page.route(/\/api\/attendance/, route => route.abort());
   await organisation.createEmployee({ name: 'Ivan Petrov' });
-  await captureWithText(page, 'offline-and-terminal-behind', /last loaded/);
+  await captureWhenShown(page, /last loaded/, 'offline-and-terminal-behind');
   await pressButton(page, 'Previous day');
-  await captureWithText(page, 'error', "This couldn't be loaded");
+  await captureWhenShown(page, "This couldn't be loaded", 'error');
 
   await page.route(/\/api\/attendance/, () => undefined);
   await pressButton(page, 'Previous day');

@@ -1,12 +1,11 @@
 import { createFakeVisit } from '../../dev/fakeApi/deskRoutes';
 import { enterPassport } from '../browser/deskInteractions';
 import { test } from '../browser/fixtures';
-import { openTab, pressButton } from '../browser/interactions';
+import { chooseOption, openTab, pressButton } from '../browser/interactions';
 import { createLobby } from '../browser/lobby';
 import type { Organisation } from '../browser/organisation';
-import { captureState, createAreaCapture } from '../browser/screenshots';
+import { ALL_SIZES, captureState, createAreaCapture, LONG_NAME } from '../browser/screenshots';
 
-const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Torre';
 const DAY_MINUTES = 24 * 60;
 const VISIT_LIST_URL = /\/api\/visits\?/;
 
@@ -93,19 +92,15 @@ test('lists', async ({ organisation, openStaffApp }) => {
   await seedDesk(organisation);
   const page = await openStaffApp();
   await openTab(page, 'Visitors');
-  await captureWhenShown(page, 'Agreement accepted', 'today', [
-    'phone',
-    'tabletPortrait',
-    'tablet',
-  ]);
+  await captureWhenShown(page, 'Agreement accepted', 'today', ALL_SIZES);
   await pressButton(page, 'Check out Grace Lin');
   await captureWhenShown(page, 'Confirm checkout', 'checkout');
   await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Visitor log');
   await pressButton(page, /Ivan Petrov.*Checked out/);
-  await captureState(page, 'desk/log', ['phone', 'tabletPortrait', 'tablet']);
-  await page.getByRole('radio', { name: 'Dates' }).click();
+  await captureState(page, 'desk/log', ALL_SIZES);
+  await chooseOption(page, 'Dates');
   await pressButton(page, 'Export');
   await captureWhenShown(page, 'Export visitor log', 'log-export');
   await pressButton(page, 'Close');
@@ -184,7 +179,7 @@ test('invitation form', async ({ organisation, openStaffApp }) => {
   await openTab(page, 'Visitors');
   await pressButton(page, 'Invite');
   await captureWhenShown(page, 'Send invitation', 'invite');
-  await page.getByRole('radio', { name: 'Other' }).click();
+  await chooseOption(page, 'Other');
   await pressButton(page, 'Send invitation');
   await captureWhenShown(page, 'Choose a host', 'invite-errors');
   await pressButton(page, 'Host');

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { setOnline, showPortrait } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
-import { pressButton } from '../browser/interactions';
+import { pressButton, waitForHeading } from '../browser/interactions';
 import {
   openAdminPrompt,
   openFaceClock,
@@ -10,14 +10,12 @@ import {
   setHeadMotion,
   showStillPrint,
   submitDigits,
-  waitForHeading,
   waitForSyncedKiosk,
 } from '../browser/kioskInteractions';
 import { EMPLOYEE_PIN, type Organisation } from '../browser/organisation';
 import { installPausableTime, runWithTimePaused } from '../browser/pausableTime';
-import { captureState } from '../browser/screenshots';
-
-const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruze';
+import { ALL_SIZES, captureState, LONG_NAME } from '../browser/screenshots';
+import { submitPinPunch } from '../browser/terminalInteractions';
 
 let page: Page;
 
@@ -29,16 +27,7 @@ test.beforeEach(async ({ openKiosk }) => {
 
 async function captureScreen(name: string, heading: string | RegExp) {
   await waitForHeading(page, heading);
-  await runWithTimePaused(page, () =>
-    captureState(page, `kiosk/${name}`, ['phone', 'tabletPortrait', 'tablet']),
-  );
-}
-
-async function clockByPin(employeeNumber: string) {
-  await pressButton(page, 'Employee clock');
-  await pressButton(page, "I don't use face clock");
-  await submitDigits(page, employeeNumber);
-  await submitDigits(page, EMPLOYEE_PIN);
+  await runWithTimePaused(page, () => captureState(page, `kiosk/${name}`, ALL_SIZES));
 }
 
 function addPunch({ api }: Organisation, employeeId: string, kind: string, ageMinutes: number) {
@@ -59,7 +48,7 @@ test('home', async ({ organisation }) => {
   });
   await waitForHeading(page, LONG_NAME);
   await setOnline(page, false);
-  await clockByPin('13');
+  await submitPinPunch(page, '13');
   await captureScreen('home-offline', /^Welcome/);
 });
 
@@ -70,7 +59,7 @@ test('item that needs attention', async ({ organisation }) => {
   await waitForHeading(page, 'Quay Street');
   await setOnline(page, false);
   await organisation.api.delete(`/employees/${id}`);
-  await clockByPin('13');
+  await submitPinPunch(page, '13');
   await setOnline(page, true);
   await page.getByText('1 item needs attention').filter({ visible: true }).waitFor();
   await captureScreen('home-needs-attention', /^Welcome/);
@@ -202,9 +191,9 @@ test('punch results', async ({ organisation }) => {
   await captureScreen('not-saved', 'Your punch was not saved');
   await page.evaluate(() => window.preview.setStorageFull(false));
 
-  await clockByPin('7');
+  await submitPinPunch(page, '7');
   await captureScreen('clocked-out', LONG_NAME);
-  await clockByPin('7');
+  await submitPinPunch(page, '7');
   await captureScreen('already-clocked', /^Already clocked/);
 });
 

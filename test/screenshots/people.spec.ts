@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { setOnline, showPortrait } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
-import { pressButton } from '../browser/interactions';
-import { setHeadMotion, waitForHeading } from '../browser/kioskInteractions';
+import { chooseOption, pressButton, waitForHeading } from '../browser/interactions';
+import { setHeadMotion } from '../browser/kioskInteractions';
 import type { Organisation } from '../browser/organisation';
 import {
   chooseStaffList,
@@ -11,7 +11,7 @@ import {
   startFaceCapture,
   waitForCaptures,
 } from '../browser/peopleInteractions';
-import { captureState } from '../browser/screenshots';
+import { ALL_SIZES, captureState } from '../browser/screenshots';
 
 const LONG_NAME = 'Alexandria Montgomery-Fitzgerald de la Cruz Wolfeschlegelstein';
 const HEADER = 'Number,Name,Department,E-mail,Start date';
@@ -63,7 +63,7 @@ test('people list', async ({ organisation, openStaffApp }) => {
   releaseList();
   await page.reload();
   await page.getByText('Amara Okafor').waitFor();
-  await captureState(page, 'people/list', ['phone', 'tabletPortrait', 'tablet']);
+  await captureState(page, 'people/list', ALL_SIZES);
 
   await page.route('**/employees?*', route => route.abort());
   await organisation.createEmployee({ name: 'Farah Aziz' });
@@ -94,7 +94,7 @@ test('employee editor', async ({ organisation, openStaffApp }) => {
 
   await pressButton(page, /Amara Okafor/);
   await waitForHeading(page, 'Details');
-  await captureState(page, 'people/editor', ['phone', 'tabletPortrait', 'tablet']);
+  await captureState(page, 'people/editor', ALL_SIZES);
   await pressButton(page, 'Withdraw face consent');
   await captureState(page, 'people/withdrawal');
   await pressButton(page, 'Cancel');
@@ -122,7 +122,7 @@ test('face enrolment', async ({ organisation, openStaffApp }) => {
   await showPortrait(page, 'graceHopper');
   await pressButton(page, 'Capture face');
   await waitForHeading(page, 'Turn your head to one side');
-  await captureState(page, 'people/enrolment', ['phone', 'tabletPortrait', 'tablet']);
+  await captureState(page, 'people/enrolment', ALL_SIZES);
 
   await showPortrait(page, 'eileenCollins');
   await setHeadMotion(page, 'lookAround');
@@ -174,7 +174,7 @@ test('employee import', async ({ organisation, openStaffApp }) => {
   await chooseStaffList(page, rows.join('\n'));
   await page.getByRole('checkbox').waitFor();
   await captureState(page, 'people/import-errors');
-  await page.getByRole('radio', { name: /^All/ }).click();
+  await chooseOption(page, /^All/);
   await page.getByRole('checkbox').click();
   await captureState(page, 'people/import-preview');
 

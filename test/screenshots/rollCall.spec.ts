@@ -14,7 +14,7 @@ import {
   openRollCall,
   togglePeople,
 } from '../browser/rollCallInteractions';
-import { createAreaCapture } from '../browser/screenshots';
+import { ALL_SIZES, createAreaCapture } from '../browser/screenshots';
 
 const HOUR_MS = 3_600_000;
 const PRESENCE_URL = '**/api/sites/*/presence';
@@ -52,7 +52,7 @@ test('a roll call from start to report', async ({ organisation, lobby, openStaff
   await captureWhenShown(page, '8 people to account for', 'start');
   await pressButton(page, 'Start roll call');
   await togglePeople(page, 'Amara Okafor', 'Omar Haddad');
-  await captureWhenShown(page, 'List updated', 'running', ['phone', 'tabletPortrait', 'tablet']);
+  await captureWhenShown(page, 'List updated', 'running', ALL_SIZES);
   await page.getByRole('searchbox').fill('Zoe');
   await captureWhenShown(page, 'Nobody matches', 'no-match');
   await pressButton(page, 'Back');

@@ -4,7 +4,7 @@ import { setOnline } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
 import { openTab, pressButton } from '../browser/interactions';
 import { installPausableTime, runWithTimePaused } from '../browser/pausableTime';
-import { captureState } from '../browser/screenshots';
+import { ALL_SIZES, captureState } from '../browser/screenshots';
 
 async function captureSheet(page: Page, buttonName: string | RegExp, stateName: string) {
   await pressButton(page, buttonName);
@@ -16,7 +16,7 @@ async function captureSheet(page: Page, buttonName: string | RegExp, stateName: 
 test('settings', async ({ openStaffApp }) => {
   const page = await openStaffApp();
   await openTab(page, 'Settings');
-  await captureState(page, 'settings/main', ['phone', 'tabletPortrait', 'tablet']);
+  await captureState(page, 'settings/main', ALL_SIZES);
   await captureSheet(page, /^Harbour Office/, 'site-details');
   await captureSheet(page, 'Switch or add a site', 'site-switch');
   await captureSheet(page, 'Visitor agreement', 'agreement');

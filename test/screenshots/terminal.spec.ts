@@ -1,9 +1,9 @@
 import { runQuery } from '../../dev/stack/database';
 import { setOnline } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
-import { openTab, pressButton, signIn } from '../browser/interactions';
-import { waitForHeading, waitForSyncedKiosk } from '../browser/kioskInteractions';
-import { captureState } from '../browser/screenshots';
+import { openTab, pressButton, signIn, waitForHeading } from '../browser/interactions';
+import { waitForSyncedKiosk } from '../browser/kioskInteractions';
+import { ALL_SIZES, captureState } from '../browser/screenshots';
 import { clockByPin, openTerminalMenu, submitPairing } from '../browser/terminalInteractions';
 
 const LONG_LABEL = 'North warehouse goods entrance, beside the security barriers';
@@ -39,7 +39,7 @@ test('terminal menu', async ({ organisation, openKiosk }) => {
   const page = await openKiosk();
   await waitForSyncedKiosk(page);
   await openTerminalMenu(page);
-  await captureState(page, 'terminal/menu', ['phone', 'tabletPortrait', 'tablet']);
+  await captureState(page, 'terminal/menu', ALL_SIZES);
 
   await pressButton(page, 'Back to kiosk');
   await setOnline(page, false);

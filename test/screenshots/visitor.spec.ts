@@ -3,10 +3,10 @@ import type { Page } from '@playwright/test';
 import type { ScreenSize } from '../../dev/preview/screenSizes';
 import { test } from '../browser/deskFixtures';
 import { setOnline, showPortrait } from '../browser/deviceControls';
-import { fillField, pressButton } from '../browser/interactions';
+import { chooseOption, fillField, pressButton } from '../browser/interactions';
 import { setHeadMotion, waitForSyncedKiosk } from '../browser/kioskInteractions';
 import { installPausableTime, runWithTimePaused } from '../browser/pausableTime';
-import { captureState } from '../browser/screenshots';
+import { ALL_SIZES, captureState, LONG_NAME } from '../browser/screenshots';
 import {
   acceptAgreement,
   advanceToPhotoStep,
@@ -19,9 +19,7 @@ import {
   submitVisitCode,
 } from '../browser/visitorInteractions';
 
-const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruze';
 const LONG_COMPANY = 'Intercontinental Precision Instruments and Calibration Group';
-const ALL_SIZES: ScreenSize[] = ['phone', 'tabletPortrait', 'tablet'];
 const DAY_MS = 86_400_000;
 
 let page: Page;
@@ -67,7 +65,7 @@ test('check-in', async () => {
 test('invalid and abandoned details', async () => {
   await openVisitorAction(page, 'Check in');
   await fillField(page, 'Phone', '12');
-  await page.getByRole('radio', { name: 'Other' }).click();
+  await chooseOption(page, 'Other');
   await pressButton(page, 'Continue');
   await captureScreen('details-invalid', 'Enter your name.');
   await pressButton(page, 'Cancel');

@@ -1,13 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/app/interactions';
+import { chooseOption, pressButton } from '../../../test/app/interactions';
 import { renderApp } from '../../../test/app/renderApp';
 import { renderSettings } from '../../../test/app/renderSettings';
 import { createTestDevice } from '../../../test/app/testDevice';
 
 async function selectLanguage(languageName: string) {
   await pressButton(/Language/);
-  fireEvent.press(screen.getByRole('radio', { name: languageName }));
+  await chooseOption(languageName);
 }
 
 test.each([

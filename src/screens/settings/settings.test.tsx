@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApiError } from '../../../dev/fakeApi/fakeRouter';
-import { fillField, pressButton } from '../../../test/app/interactions';
+import { chooseOption, fillField, openTab, pressButton } from '../../../test/app/interactions';
 import { renderSettings } from '../../../test/app/renderSettings';
 
 async function stepThreshold(buttonName: string, stepCount: number) {
@@ -106,11 +106,11 @@ test('a wrong current password is shown at its field', async () => {
 test('the theme survives a restart', async () => {
   const { restartApp } = await renderSettings();
   await pressButton(/^Theme/);
-  fireEvent.press(await screen.findByRole('radio', { name: 'Light' }));
+  await chooseOption('Light');
   await screen.findByRole('button', { name: /Light/ });
 
   await restartApp();
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
 
   expect(await screen.findByText('Light')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi/createFakeApi';
 import { FakeApiError } from '../../../dev/fakeApi/fakeRouter';
-import { fillField, pressButton } from '../../../test/app/interactions';
+import { chooseOption, fillField, pressButton } from '../../../test/app/interactions';
 import { renderApp } from '../../../test/app/renderApp';
 
 async function fillSiteNames() {
@@ -32,7 +32,7 @@ test('a time zone is found by its city', async () => {
 
   await pressButton('Time zone');
   await fillField('Search for a city', 'são paulo');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Sao Paulo, America' }));
+  await chooseOption('Sao Paulo, America');
   await createSite();
 
   expect(api.accounts.sites[0].timeZone).toBe('America/Sao_Paulo');

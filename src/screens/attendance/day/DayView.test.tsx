@@ -1,13 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createAttendanceRows, createFakePunch } from '../../../../dev/fakeApi/attendanceRoutes';
+import { getLastQuery, renderAttendance } from '../../../../test/app/attendanceScreens';
 import {
   chooseOption,
-  getLastQuery,
+  fillField,
   pickDateTime,
-  renderAttendance,
-} from '../../../../test/app/attendanceScreens';
-import { fillField, pressButton } from '../../../../test/app/interactions';
+  pressButton,
+} from '../../../../test/app/interactions';
 
 function findEmployeeRow() {
   return screen.findByRole('button', { name: /Amara Okafor/ });

@@ -3,12 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { createAttendanceRows, createFakePunch } from '../../../../dev/fakeApi/attendanceRoutes';
 import { FakeApiError } from '../../../../dev/fakeApi/fakeRouter';
 import { addPeopleRoutes, createFakeEmployee } from '../../../../dev/fakeApi/peopleRoutes';
+import { renderAttendance } from '../../../../test/app/attendanceScreens';
 import {
   chooseOption,
+  fillField,
   pickDateTime,
-  renderAttendance,
-} from '../../../../test/app/attendanceScreens';
-import { fillField, pressButton } from '../../../../test/app/interactions';
+  pressButton,
+} from '../../../../test/app/interactions';
 
 async function openClockOutForm(clockIn = createFakePunch()) {
   const app = await renderAttendance(

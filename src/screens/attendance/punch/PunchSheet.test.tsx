@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createAttendanceRows, createFakePunch } from '../../../../dev/fakeApi/attendanceRoutes';
+import { renderAttendance } from '../../../../test/app/attendanceScreens';
 import {
   chooseOption,
+  fillField,
   pickDateTime,
-  renderAttendance,
-} from '../../../../test/app/attendanceScreens';
-import { fillField, pressButton } from '../../../../test/app/interactions';
+  pressButton,
+} from '../../../../test/app/interactions';
 import type { PunchDetail } from '../../../redux/api/generatedApi';
 
 async function openClockIn(fields: Partial<PunchDetail> = {}) {

@@ -1,13 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createAttendanceRows } from '../../../../dev/fakeApi/attendanceRoutes';
-import {
-  chooseOption,
-  getLastQuery,
-  pickDateTime,
-  renderAttendance,
-} from '../../../../test/app/attendanceScreens';
-import { pressButton } from '../../../../test/app/interactions';
+import { getLastQuery, renderAttendance } from '../../../../test/app/attendanceScreens';
+import { chooseOption, pickDateTime, pressButton } from '../../../../test/app/interactions';
 
 async function openTimesheet(rows = createAttendanceRows()) {
   const app = await renderAttendance(rows);

@@ -1,8 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeInvitation, FAKE_HOST } from '../../../../dev/fakeApi/deskRoutes';
 import { FakeApiError } from '../../../../dev/fakeApi/fakeRouter';
-import { fillField, pressButton } from '../../../../test/app/interactions';
+import {
+  chooseOption,
+  fillField,
+  pickDateTime,
+  pressButton,
+} from '../../../../test/app/interactions';
 import { renderDesk } from '../../../../test/app/renderDesk';
 
 jest.useFakeTimers();
@@ -19,15 +24,10 @@ async function openFilledForm() {
   return api;
 }
 
-async function pickValue(label: string, value: string) {
-  await pressButton(label);
-  await fillField('System picker', value);
-}
-
 test('an empty form names each missing value', async () => {
   await renderDesk();
   await pressButton('Invite');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Other' }));
+  await chooseOption('Other');
 
   await pressButton('Send invitation');
 
@@ -38,8 +38,8 @@ test('an empty form names each missing value', async () => {
 
 test('the invitation is sent with its time in the site zone', async () => {
   const api = await openFilledForm();
-  await pickValue('Date', '2026-07-01');
-  await pickValue('Time', '14:30');
+  await pickDateTime('Date', '2026-07-01');
+  await pickDateTime('Time', '14:30');
 
   await pressButton('Send invitation');
 
@@ -54,8 +54,8 @@ test('the invitation is sent with its time in the site zone', async () => {
 
 test('a time that daylight saving skips is refused', async () => {
   await openFilledForm();
-  await pickValue('Date', '2026-03-29');
-  await pickValue('Time', '01:30');
+  await pickDateTime('Date', '2026-03-29');
+  await pickDateTime('Time', '01:30');
 
   await pressButton('Send invitation');
 

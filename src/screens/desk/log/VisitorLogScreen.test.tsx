@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeInvitation, createFakeVisit } from '../../../../dev/fakeApi/deskRoutes';
-import { fillField, pressButton } from '../../../../test/app/interactions';
+import { chooseOption, fillField, openTab, pressButton } from '../../../../test/app/interactions';
 import { renderDesk } from '../../../../test/app/renderDesk';
 import type { UserRole } from '../../../redux/api/generatedApi';
 
@@ -15,7 +15,7 @@ async function openLog(role: UserRole = 'receptionist') {
     checkOutAt: '2026-03-02T08:59:00Z',
   });
   const app = await renderDesk({ role, visits: [visit] });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Visitors' }));
+  await openTab('Visitors');
   await pressButton('Visitor log');
   await screen.findByText('08:56–08:59');
   return { ...app, getListQuery: () => app.api.listRequests('GET /visits').pop()?.query };
@@ -36,7 +36,7 @@ test('the search and the period are sent to the server', async () => {
   const { getListQuery } = await openLog();
 
   await fillField('Search name, company or host', ' bright ');
-  fireEvent.press(screen.getByRole('radio', { name: '7 days' }));
+  await chooseOption('7 days');
 
   await waitFor(() =>
     expect(getListQuery()).toMatchObject({
@@ -49,7 +49,7 @@ test('the search and the period are sent to the server', async () => {
 
 test('an end date before the start date moves the start date', async () => {
   const { getListQuery } = await openLog();
-  fireEvent.press(screen.getByRole('radio', { name: 'Dates' }));
+  await chooseOption('Dates');
 
   await pressButton('To');
   await fillField('System picker', '2025-06-10');
@@ -61,7 +61,7 @@ test('an end date before the start date moves the start date', async () => {
 
 test('the export shares a file of the chosen period', async () => {
   const { api, device } = await openLog();
-  fireEvent.press(screen.getByRole('radio', { name: '30 days' }));
+  await chooseOption('30 days');
   await screen.findByText('08:56–08:59');
 
   await pressButton('Export');
@@ -102,7 +102,7 @@ describe('someone who was invited but never came', () => {
   async function openMissedInvitation() {
     const invitations = [createFakeInvitation('Nia Mensah', { date: '2026-02-20' })];
     await renderDesk({ role: 'admin', size: 'phone', invitations });
-    fireEvent.press(await screen.findByRole('tab', { name: 'Visitors' }));
+    await openTab('Visitors');
     await pressButton('Visitor log');
     await fillField('Search name, company or host', 'nia');
     await pressButton(/Nia Mensah/);

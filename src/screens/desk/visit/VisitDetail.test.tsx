@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeVisit } from '../../../../dev/fakeApi/deskRoutes';
 import { FakeApiError } from '../../../../dev/fakeApi/fakeRouter';
-import { fillField, pressButton } from '../../../../test/app/interactions';
+import { chooseOption, fillField, pressButton } from '../../../../test/app/interactions';
 import { renderDesk } from '../../../../test/app/renderDesk';
 
 const VERIFY_ROUTE = 'POST /visits/:id/verify';
@@ -96,7 +96,7 @@ test('a common reason rejects without typing', async () => {
   const { api } = await renderDesk({ visits: [createFakeVisit('Lena Fischer')] });
 
   await pressButton('Reject');
-  fireEvent.press(await screen.findByRole('radio', { name: 'No ID' }));
+  await chooseOption('No ID');
   await pressButton('Reject visitor');
 
   expect(await screen.findByText('Lena Fischer was rejected')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../../test/app/interactions';
+import { chooseOption, pressButton } from '../../../../test/app/interactions';
 import { advanceTime } from '../../../../test/app/kioskActions';
 import { renderKiosk } from '../../../../test/app/renderKiosk';
 import { createI18n } from '../../../i18n/createI18n';
@@ -13,7 +13,7 @@ beforeEach(() => {
 
 async function selectSpanish() {
   await pressButton('Change language');
-  fireEvent.press(screen.getByRole('radio', { name: 'Español' }));
+  await chooseOption('Español');
   await screen.findByText(/12 de enero/);
 }
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeEmployee } from '../../../../dev/fakeApi/peopleRoutes';
+import { chooseOption } from '../../../../test/app/interactions';
 import { renderPeople } from '../../../../test/app/peopleScreens';
 
 const COUNTS = { all: 2, clockedIn: 0, noFace: 0, inactive: 0 };
@@ -35,7 +36,7 @@ test('a tablet row shows both enrolment and presence', async () => {
 test('the search and the filter are sent to the server', async () => {
   const { api } = await renderPeople([createFakeEmployee()]);
 
-  fireEvent.press(await screen.findByRole('radio', { name: /In now/ }));
+  await chooseOption(/In now/);
   fireEvent.changeText(screen.getByLabelText('Search name or number'), ' jose ');
 
   await waitFor(() =>

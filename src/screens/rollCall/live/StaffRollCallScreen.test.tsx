@@ -10,7 +10,7 @@ import {
   createFakeRollCall,
   type RollCallRows,
 } from '../../../../dev/fakeApi/rollCallRoutes';
-import { fillField, pressButton } from '../../../../test/app/interactions';
+import { chooseOption, fillField, openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/renderApp';
 import { dumpRollCallStores } from '../../../../test/app/storedRollCall';
 
@@ -55,11 +55,11 @@ test('a tap marks a person safe, and another undoes it', async () => {
 
 test('a marked row stays in the missing list until the filter is chosen again', async () => {
   await openRollCall({ rollCall: RUNNING });
-  fireEvent.press(screen.getByRole('radio', { name: 'Missing 3' }));
+  await chooseOption('Missing 3');
 
   await pressPerson('José Ruiz');
   expect(screen.getByRole('checkbox', { name: 'José Ruiz' })).toBeChecked();
-  fireEvent.press(screen.getByRole('radio', { name: 'Missing 2' }));
+  await chooseOption('Missing 2');
   expect(screen.queryByText('José Ruiz')).toBeNull();
 });
 
@@ -159,7 +159,7 @@ test('signing out erases the stored list', async () => {
   expect(dumpRollCallStores(device.storage, 'staff')).toContain('Lena Fischer');
   await pressButton('Back');
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
   await pressButton('Sign out');
   await screen.findByText(/roll call list on this device/);
   fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);

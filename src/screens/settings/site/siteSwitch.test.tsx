@@ -1,18 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FAKE_SITE } from '../../../../dev/fakeApi/accountRoutes';
 import { createFakeApi } from '../../../../dev/fakeApi/createFakeApi';
 import { createFakeVisit } from '../../../../dev/fakeApi/deskRoutes';
-import { fillField, pressButton } from '../../../../test/app/interactions';
+import { chooseOption, fillField, openTab, pressButton } from '../../../../test/app/interactions';
 import { renderDesk } from '../../../../test/app/renderDesk';
 
 const SEARCH_LABEL = 'Search name, company or host';
 
 async function openDeskOfSite(siteName: string) {
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
   await pressButton('Switch site');
-  fireEvent.press(await screen.findByRole('radio', { name: siteName }));
-  fireEvent.press(screen.getByRole('tab', { name: 'Visitors' }));
+  await chooseOption(siteName);
+  await openTab('Visitors');
 }
 
 /** Ends on the second site's desk, with both sites' visits in the cache. */

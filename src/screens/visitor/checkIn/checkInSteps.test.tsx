@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { FAKE_KIOSK_EMPLOYEE } from '../../../../dev/fakeApi/kioskRoutes';
-import { fillField, pressButton } from '../../../../test/app/interactions';
+import { chooseOption, fillField, pressButton } from '../../../../test/app/interactions';
 import { advanceTime } from '../../../../test/app/kioskActions';
 import {
   acceptAndSubmit,
@@ -33,7 +33,7 @@ describe('details', () => {
     await renderVisitorMenu();
     await pressButton('Check in');
     await fillField('Full name', 'Lena Fischer');
-    fireEvent.press(screen.getByRole('radio', { name: 'Other' }));
+    await chooseOption('Other');
     fireEvent.changeText(screen.getByPlaceholderText(/./), 'Fire inspection');
     await pressButton('Continue');
     await screen.findByText('Who are you visiting?');
