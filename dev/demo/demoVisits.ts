@@ -7,6 +7,7 @@ import type {
   InvitationCreate,
   VisitCreate,
 } from '../../src/redux/api/generatedApi';
+import { MINUTE_MS } from '../../src/services/time/durations';
 
 const VISITS = [
   { name: 'Lena Fischer', company: 'Brightside Ltd', purpose: 'Design review', minutesAgo: 4 },
@@ -22,7 +23,7 @@ const WAITING_MINUTES = 10;
 const VISIT_MINUTES = 120;
 
 function getInstant(minutesFromNow: number): string {
-  return new Date(Date.now() + minutesFromNow * 60_000).toISOString();
+  return new Date(Date.now() + minutesFromNow * MINUTE_MS).toISOString();
 }
 
 export async function seedVisits(

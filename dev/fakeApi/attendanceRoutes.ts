@@ -13,7 +13,7 @@ import type {
 import { type FakeRouter, getRow } from './fakeRouter';
 
 export const FAKE_ATTENDANCE_TIME = '2026-11-02T18:00:00Z';
-export const FAKE_ATTENDANCE_DATE = '2026-11-02';
+const FAKE_ATTENDANCE_DATE = '2026-11-02';
 
 const EMPLOYEE = {
   employeeId: 'employee-0042',
@@ -46,12 +46,12 @@ export function createFakePunch(fields: Partial<PunchDetail> = {}): PunchDetail 
   };
 }
 
-export interface FakeShift extends Shift {
+interface FakeShift extends Shift {
   clockIn: PunchDetail | null;
   clockOut: PunchDetail | null;
 }
 
-export interface AttendanceRows {
+interface AttendanceRows {
   punches: PunchDetail[];
   days: EmployeeDayDetail[];
   daySummary: AttendanceSummary;

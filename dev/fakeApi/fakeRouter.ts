@@ -4,7 +4,7 @@ import { match } from 'path-to-regexp';
 import type { Transport } from '../../src/services/api/transport';
 import { createFakeSockets, type FakeSockets } from './fakeSockets';
 
-export interface FakeRequest<Body = unknown> {
+interface FakeRequest<Body = unknown> {
   /** The pattern that matched, such as `GET /sites/:id`. */
   route: string;
   pathParams: Record<string, string>;

@@ -48,7 +48,7 @@ export interface KioskData {
 }
 
 /** `KioskData`, and what the terminal has uploaded. */
-export interface FakeKiosk extends KioskData {
+interface FakeKiosk extends KioskData {
   punches: TerminalPunch[];
   visits: VisitCreate[];
   checkedOutVisitIds: string[];

@@ -8,7 +8,7 @@ import type {
 import { FAKE_USER } from './accountRoutes';
 import { type FakeRouter, getRow } from './fakeRouter';
 
-export interface FakeSettings {
+interface FakeSettings {
   users: UserResponse[];
   auditEntries: AuditEntryResponse[];
 }

@@ -1,6 +1,6 @@
 import type { Connectivity } from '../../src/device/Device';
 
-export interface SwitchableConnectivity extends Connectivity {
+interface SwitchableConnectivity extends Connectivity {
   setConnected(isConnected: boolean): void;
 }
 

@@ -26,7 +26,7 @@ const STATE_FORMAT_VERSION = 1;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-export interface Runtime {
+interface Runtime {
   services: Services;
   store: AppStore;
   persistor: Persistor;

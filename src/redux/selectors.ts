@@ -1,6 +1,6 @@
 import type { RootState } from './rootReducer';
 
-export type AppMode = 'signedOut' | 'siteSetup' | 'staff' | 'kiosk';
+type AppMode = 'signedOut' | 'siteSetup' | 'staff' | 'kiosk';
 
 export function selectAppMode({ session }: RootState): AppMode {
   if (session.isKioskActive) {

@@ -3,7 +3,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 const TABLET_MIN_SIDE = 600;
 const TWO_PANE_MIN_WIDTH = 800;
 
-export interface LayoutSize {
+interface LayoutSize {
   width: number;
   height: number;
   isTablet: boolean;

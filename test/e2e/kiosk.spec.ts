@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import type { PunchPage } from '../../src/redux/api/generatedApi';
+import { HOUR_MS } from '../../src/services/time/durations';
 import { getSiteDate } from '../../src/services/time/formatTime';
 import { showPortrait } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
@@ -60,7 +61,7 @@ test('a face punch two hours after a clock-in is a clock-out', async ({
   organisation,
   openKiosk,
 }) => {
-  const at = new Date(Date.now() - 2 * 3_600_000).toISOString();
+  const at = new Date(Date.now() - 2 * HOUR_MS).toISOString();
   const { api } = await organisation.pairTerminal('Side door');
   await api.post('/punches/batch', {
     punches: [{ id: randomUUID(), employeeId, kind: 'in', method: 'pin', at }],

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { runQuery } from '../../dev/stack/database';
 import { STORE_IDS } from '../../src/services/terminal/terminalStores';
+import { HOUR_MS } from '../../src/services/time/durations';
 import { setOnline, showPortrait } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
 import { pressButton, signIn, waitForHeading } from '../browser/interactions';
@@ -10,7 +11,6 @@ import type { Organisation } from '../browser/organisation';
 import { clockByPin, openTerminalMenu, submitPairing } from '../browser/terminalInteractions';
 
 const OFFLINE_BANNER = 'Offline – punches saved on this tablet';
-const HOUR_MS = 3_600_000;
 
 async function listPunchRows({ site }: Organisation) {
   const { rows } = await runQuery(

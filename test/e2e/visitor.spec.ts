@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { SAMPLE_PORTRAIT_PATHS } from '../../dev/standIns/camera/photoFiles';
 import type { SamplePortrait } from '../../dev/standIns/camera/previewCamera';
 import type { VisitPage } from '../../src/redux/api/generatedApi';
+import { HOUR_MS } from '../../src/services/time/durations';
 import { test as deskTest } from '../browser/deskFixtures';
 import { enterPassport, sendInvitation } from '../browser/deskInteractions';
 import { setOnline, showImage } from '../browser/deviceControls';
@@ -197,7 +198,7 @@ test('an invited visitor checks in with the e-mailed QR code, and ends in the lo
 }) => {
   const address = createUniqueEmail('nia');
   // The form proposes the next full hour, which is on another day after 23:00.
-  await desk.evaluate(() => window.preview.setClockOffset(-3_600_000));
+  await desk.evaluate(() => window.preview.setClockOffset(-HOUR_MS));
   await sendInvitation(desk, 'Nia Mensah', address);
   await desk.evaluate(() => window.preview.setClockOffset(0));
   const qrCodeImage = await readAttachment(await waitForEmail(address), 'image/png');

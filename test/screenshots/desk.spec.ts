@@ -1,4 +1,5 @@
 import { createFakeVisit } from '../../dev/fakeApi/deskRoutes';
+import { MINUTE_MS } from '../../src/services/time/durations';
 import { enterPassport } from '../browser/deskInteractions';
 import { test } from '../browser/fixtures';
 import { chooseOption, openTab, pressButton } from '../browser/interactions';
@@ -10,7 +11,7 @@ const DAY_MINUTES = 24 * 60;
 const VISIT_LIST_URL = /\/api\/visits\?/;
 
 function getInstant(offsetMinutes: number) {
-  return new Date(Date.now() + offsetMinutes * 60_000).toISOString();
+  return new Date(Date.now() + offsetMinutes * MINUTE_MS).toISOString();
 }
 
 async function seedDesk(organisation: Organisation) {

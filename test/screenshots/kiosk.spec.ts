@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { MINUTE_MS } from '../../src/services/time/durations';
 import { setOnline, showPortrait } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
 import { pressButton, waitForHeading } from '../browser/interactions';
@@ -31,7 +32,7 @@ async function captureScreen(name: string, heading: string | RegExp) {
 }
 
 function addPunch({ api }: Organisation, employeeId: string, kind: string, ageMinutes: number) {
-  const at = new Date(Date.now() - ageMinutes * 60_000).toISOString();
+  const at = new Date(Date.now() - ageMinutes * MINUTE_MS).toISOString();
   return api.post('/punches', { employeeId, kind, at, note: 'From the paper sheet' });
 }
 

@@ -4,6 +4,7 @@ import {
   createFakePresence,
   createFakeRollCall,
 } from '../../dev/fakeApi/rollCallRoutes';
+import { HOUR_MS } from '../../src/services/time/durations';
 import { test } from '../browser/deskFixtures';
 import { setOnline } from '../browser/deviceControls';
 import { pressButton } from '../browser/interactions';
@@ -16,7 +17,6 @@ import {
 } from '../browser/rollCallInteractions';
 import { ALL_SIZES, createAreaCapture } from '../browser/screenshots';
 
-const HOUR_MS = 3_600_000;
 const PRESENCE_URL = '**/api/sites/*/presence';
 const REPORTS_URL = /\/api\/roll-calls\?/;
 const EMPLOYEES = [

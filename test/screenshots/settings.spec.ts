@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { HOUR_MS } from '../../src/services/time/durations';
 import { setOnline } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
 import { openTab, pressButton } from '../browser/interactions';
@@ -71,7 +72,7 @@ test('admins and receptionists', async ({ openStaffApp, organisation }) => {
 test('audit log', async ({ openStaffApp, organisation }) => {
   const { api, site } = organisation;
   const employee = await organisation.createEmployee({ name: 'Ben Larsen' });
-  const at = new Date(Date.now() - 3_600_000).toISOString();
+  const at = new Date(Date.now() - HOUR_MS).toISOString();
   await api.patch(`/employees/${employee.id}`, { department: 'Finance', email: 'ben@example.com' });
   await api.post('/punches', {
     employeeId: employee.id,

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ScreenSize } from '../../dev/preview/screenSizes';
+import { DAY_MS } from '../../src/services/time/durations';
 import { test } from '../browser/deskFixtures';
 import { setOnline, showPortrait } from '../browser/deviceControls';
 import { chooseOption, fillField, pressButton } from '../browser/interactions';
@@ -20,7 +21,6 @@ import {
 } from '../browser/visitorInteractions';
 
 const LONG_COMPANY = 'Intercontinental Precision Instruments and Calibration Group';
-const DAY_MS = 86_400_000;
 
 let page: Page;
 

@@ -9,8 +9,6 @@ import { type TestSiteData, pairTestDevice } from './pairTestDevice';
 
 /** A Monday, 09:00 in the fake site's time zone. */
 export const START_TIME = '2026-03-02T09:00:00.000Z';
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
 export const JPEG = Uint8Array.of(0xff, 0xd8, 0xff);
 
 export const CHECK_IN: CheckInRequest = {

@@ -22,7 +22,7 @@ export interface Person<Photo> {
   photos: Photo[];
 }
 
-export interface AnalysedPhoto {
+interface AnalysedPhoto {
   filePath: string;
   /** Null when no face was detected. */
   analysis: PhotoAnalysis | null;

@@ -8,7 +8,7 @@ import {
 const BLOCK_VARIANCES = [0.15, 0.135, 0.12, 0.115, 0.105, 0.105, 0.095, 0.095, 0.07, 0.01];
 const BLOCK_LENGTH = 16;
 
-export interface VectorGenerator {
+interface VectorGenerator {
   createPerson(): FaceVector;
   /** Another capture of `person`. A `variation` of 0 is identical, and 1 is a stranger. */
   createCapture(person: FaceVector, variation: number): FaceVector;

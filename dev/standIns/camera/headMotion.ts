@@ -1,5 +1,5 @@
 /** `lookAround` turns to each side in turn, which completes an enrolment and a challenge. */
-export const HEAD_MOTIONS = ['lookAround', 'still', 'left', 'right'] as const;
+const HEAD_MOTIONS = ['lookAround', 'still', 'left', 'right'] as const;
 export type HeadMotion = (typeof HEAD_MOTIONS)[number];
 
 /** Each pose is held for longer than the steady second, at 10 frames a second. */

@@ -13,13 +13,13 @@ import {
 
 const FULL_TURN_YAW = 0.2;
 
-export interface ScriptedCameraControls extends StandInCameraControls {
+interface ScriptedCameraControls extends StandInCameraControls {
   showPerson(personNumber: number, options?: Omit<ScriptedScene, 'personNumber'>): void;
   showQrCode(text: string): void;
   showNobody(): void;
 }
 
-export interface ScriptedCamera extends StandInCamera<ScriptedCameraControls> {
+interface ScriptedCamera extends StandInCamera<ScriptedCameraControls> {
   models: ModelLoader;
 }
 

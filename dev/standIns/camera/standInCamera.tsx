@@ -17,7 +17,7 @@ import type {
 } from '../../../src/device/camera';
 import { getHeadTurn, type HeadMotion } from './headMotion';
 
-export const FRAME_INTERVAL_MS = 100;
+const FRAME_INTERVAL_MS = 100;
 
 export interface StandInFrame extends CapturedFrame {
   qrCode: string | null;

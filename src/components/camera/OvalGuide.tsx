@@ -39,8 +39,6 @@ export interface OvalGuideProps {
   /** From 0 to 1. */
   progress: number;
   ringColor?: ColorName;
-  /** The colour of the view behind the guide. */
-  maskColor?: ColorName;
   overlay?: ReactNode;
   /** The camera preview or a photo, filling its parent. */
   children: ReactNode;
@@ -50,7 +48,6 @@ export interface OvalGuideProps {
 export function OvalGuide({
   progress,
   ringColor = 'primary',
-  maskColor = 'background',
   overlay,
   children,
 }: OvalGuideProps): ReactElement {
@@ -79,7 +76,7 @@ export function OvalGuide({
         <View style={styles.preview}>{children}</View>
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}>
-            <Path d={MASK_PATH} fillRule="evenodd" fill={colors[maskColor]} />
+            <Path d={MASK_PATH} fillRule="evenodd" fill={colors.background} />
             <Path d={RING_PATH} fill="none" stroke={colors.border} strokeWidth={RING_WIDTH} />
             <AnimatedPath
               d={RING_PATH}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { type RosterEntry, searchRoster } from '../../services/rollCall/roster';
 
-export type RosterFilter = 'all' | 'missing' | 'safe';
+type RosterFilter = 'all' | 'missing' | 'safe';
 
 interface FilteredRoster {
   entries: RosterEntry[];

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
+import { MINUTE_MS } from '../../services/time/durations';
 import { useServices } from '../useServices';
 
 const TICK_INTERVAL_MS = 1_000;
-const MINUTE_MS = 60_000;
 
 function floorToMinute(epochMs: number): number {
   return Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;

@@ -13,7 +13,7 @@ const EXPLAINED_FAILURE_CODES = [
   'visitNotFound',
 ] as const;
 
-export interface ItemText {
+interface ItemText {
   /** What happened and when, such as "Clock in · 11 Jan 2027, 08:57". */
   description: string;
   /** Null for a pending item. */

@@ -16,7 +16,7 @@ import { useServices } from '../useServices';
 export const CHECK_IN_STEPS = ['details', 'host', 'photo', 'agreement', 'done'] as const;
 export type CheckInStep = (typeof CHECK_IN_STEPS)[number];
 
-export interface CheckInDraft {
+interface CheckInDraft {
   step: CheckInStep;
   details: VisitorDetails;
   hostId: string | null;

@@ -5,7 +5,7 @@ import { addTagTypes, generatedApi } from './generatedApi';
 type ApiTag = (typeof addTagTypes)[number];
 
 /** A morning rush sends many events a second; each interval causes at most one refetch. */
-export const REFETCH_INTERVAL_MS = 1_000;
+const REFETCH_INTERVAL_MS = 1_000;
 
 const TAGS_BY_EVENT: Record<RealtimeEventName, ApiTag[]> = {
   'visit:created': ['visits', 'invitations'],

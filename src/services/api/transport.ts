@@ -1,7 +1,7 @@
 import axios, { type AxiosAdapter } from 'axios';
 import { io, type ManagerOptions, type Socket, type SocketOptions } from 'socket.io-client';
 
-export type RealtimeSocket = Pick<Socket, 'active' | 'connect' | 'disconnect' | 'on' | 'onAny'>;
+type RealtimeSocket = Pick<Socket, 'active' | 'connect' | 'disconnect' | 'on' | 'onAny'>;
 
 /** Carries requests and live events between the app and its server. */
 export interface Transport {

@@ -3,7 +3,7 @@ import { addDays, countDays, type DateRange, getPeriodRange } from '../time/date
 const MAX_RANGE_DAYS = 366;
 
 export const PERIOD_PRESETS = ['thisMonth', 'lastMonth', 'thisWeek', 'lastWeek'] as const;
-export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 export function isSameRange(first: DateRange, second: DateRange): boolean {
   return first.startDate === second.startDate && first.endDate === second.endDate;

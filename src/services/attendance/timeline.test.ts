@@ -1,9 +1,10 @@
 import type { PunchFlag, PunchKind, Shift } from '../../redux/api/generatedApi';
+import { HOUR_MS } from '../time/durations';
 import { formatSiteTime } from '../time/formatTime';
 import { createTimeAxis, listTimelineSegments } from './timeline';
 
 const DAY_START_MS = Date.parse('2026-11-02T00:00:00Z');
-const getTimeMs = (hour: number) => DAY_START_MS + hour * 3_600_000;
+const getTimeMs = (hour: number) => DAY_START_MS + hour * HOUR_MS;
 
 function createShift(inHour: number | null, outHour: number | null, flag?: PunchFlag): Shift {
   const createPunch = (kind: PunchKind, hour: number | null) =>

@@ -1,9 +1,9 @@
 import moment from 'moment-timezone';
 
 import type { Shift } from '../../redux/api/generatedApi';
+import { HOUR_MS } from '../time/durations';
 import { listPunches, listTimedShifts } from './shifts';
 
-const HOUR_MS = 3_600_000;
 const DEFAULT_START_TIME = '06:00';
 const DEFAULT_SPAN_MS = 16 * HOUR_MS;
 const TICK_INTERVAL_COUNT = 4;
@@ -15,7 +15,7 @@ export interface TimeAxis {
   ticksMs: number[];
 }
 
-export interface TimelineSegment {
+interface TimelineSegment {
   id: string;
   type: 'finished' | 'inProgress' | 'missingClockIn' | 'missingClockOut';
   /** Fractions of the axis. */

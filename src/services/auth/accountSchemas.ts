@@ -9,14 +9,14 @@ export const emailSchema = z
   .trim()
   .pipe(z.email({ pattern: /^[^\s@]+@[^\s@]+\.[^\s@]+$/, error: 'auth:validation.email' }));
 
-export const currentPasswordSchema = z.string().min(1, 'auth:validation.passwordRequired');
+const currentPasswordSchema = z.string().min(1, 'auth:validation.passwordRequired');
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string()
   .min(8, 'auth:validation.passwordLength')
   .max(128, 'auth:validation.passwordLength');
 
-export const newAccountSchema = z.object({
+const newAccountSchema = z.object({
   name: shortTextSchema.min(1, 'auth:validation.name'),
   email: emailSchema,
   password: newPasswordSchema,

@@ -3,7 +3,7 @@ import type { VisitResponse } from '../../redux/api/generatedApi';
 export type VisitEventType =
   'invited' | 'checkedIn' | 'verified' | 'rejected' | 'checkedOut' | 'expired' | 'erased';
 
-export interface VisitEvent {
+interface VisitEvent {
   type: VisitEventType;
   at: string;
 }

@@ -1,7 +1,7 @@
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
+import { HOUR_MS } from '../time/durations';
 import { createChallengeMemory } from './challengeMemory';
 
-const HOUR_MS = 3_600_000;
 const FAILURE_EPOCH_MS = Date.UTC(2026, 0, 12, 9);
 
 function createClock(epochMs: number, monotonicMs: number) {

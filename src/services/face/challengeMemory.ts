@@ -1,10 +1,11 @@
 import type { SystemClock } from '../../device/Device';
 import type { Storage } from '../../device/storage';
 import { tryWrite } from '../sync/recordStore';
+import { MINUTE_MS } from '../time/durations';
 
 /** The suffix is the format version. */
 const STORE_ID = 'liveness-failures-v1';
-const CHALLENGE_PERIOD_MS = 10 * 60_000;
+const CHALLENGE_PERIOD_MS = 10 * MINUTE_MS;
 
 interface FailureTime {
   epochMs: number;
@@ -12,7 +13,7 @@ interface FailureTime {
 }
 
 /** Remembers who failed the passive check, so that showing a print repeatedly gains nothing. */
-export interface ChallengeMemory {
+interface ChallengeMemory {
   recordPassiveFailure(employeeId: string): void;
   isChallengeRequired(employeeId: string): boolean;
 }

@@ -13,7 +13,7 @@ import { captureSteadyFace } from './steadyCapture';
 
 /** The person chooses the first side, so the guidance holds for mirrored frames too. */
 export const ENROLMENT_POSES = ['front', 'side', 'otherSide'] as const;
-export type EnrolmentPose = (typeof ENROLMENT_POSES)[number];
+type EnrolmentPose = (typeof ENROLMENT_POSES)[number];
 
 /** The range of a side pose, as a change of yaw from the frontal capture: about 7 to 35 degrees. */
 const MIN_SIDE_YAW = 0.06;
@@ -25,7 +25,7 @@ export interface EnrolmentCapture {
   yaw: number;
 }
 
-export type EnrolmentState =
+type EnrolmentState =
   | ({ phase: 'capturing'; pose: EnrolmentPose; captures: EnrolmentCapture[] } & Guidance)
   | { phase: 'completed'; captures: EnrolmentCapture[] }
   | { phase: 'differentPeople' };

@@ -19,7 +19,7 @@ export interface Observation {
   noFaceDurationMs: number;
 }
 
-export interface FaceTracker {
+interface FaceTracker {
   trackDetection(detection: FaceDetection, timeMs: number): Observation;
 }
 

@@ -16,7 +16,7 @@ const STEP_TIMEOUT_MS = 6000;
 /** A frame of a moving head can be blurred, so one mismatch does not fail the step. */
 const MAX_MISMATCH_COUNT = 3;
 
-export interface ChallengeOptions {
+interface ChallengeOptions {
   startFace: DetectedFace;
   trackId: number;
   verifyTurnedFace(sample: FaceSample): Promise<boolean>;

@@ -4,6 +4,7 @@ import {
 } from '../../../dev/standIns/camera/scriptedFaces';
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
 import { driveSession, turnScene } from '../../../test/face/sessionDriver';
+import { MINUTE_MS } from '../time/durations';
 import { matchFace } from './faceMatcher';
 import { createRecognitionSession } from './recognitionSession';
 import { buildTemplateIndex, packTemplates } from './templateIndex';
@@ -181,7 +182,10 @@ describe('after a passive failure', () => {
     const storage = createMemoryStorage();
     await startChallenge(storage);
 
-    const state = await startRecognition(storage, elapsedMinutes * 60_000).showScene(scene, 1200);
+    const state = await startRecognition(storage, elapsedMinutes * MINUTE_MS).showScene(
+      scene,
+      1200,
+    );
 
     expect(state.phase).toBe(expectedPhase);
   });

@@ -18,24 +18,24 @@ export const MAX_TRY_COUNT = 3;
 /** How long a failed try is shown before the next one begins. */
 const RETRY_DELAY_MS = 1500;
 
-export interface RecognitionOptions extends FaceSessionOptions {
+interface RecognitionOptions extends FaceSessionOptions {
   storage: Storage;
   isLivenessEnabled: boolean;
   /** Matches against the site's current templates and threshold. */
   matchEmployee(probe: FaceVector): FaceMatch | null;
 }
 
-export interface Recognition {
+interface Recognition {
   employeeId: string;
   score: number;
   /** A JPEG, present when the head-turn challenge was needed. */
   snapshot: Uint8Array | null;
 }
 
-export type TryFailureReason = 'noMatch' | 'challengeFailed';
+type TryFailureReason = 'noMatch' | 'challengeFailed';
 type GuidedPhase = 'capturing' | 'challenge';
 
-export type RecognitionState =
+type RecognitionState =
   | ({ phase: GuidedPhase; failedTryCount: number } & Guidance)
   | { phase: 'tryFailed'; failedTryCount: number; reason: TryFailureReason }
   | ({ phase: 'recognised' } & Recognition)

@@ -9,7 +9,7 @@ const NO_FACE_TIMEOUT_MS = 10_000;
 /** In face widths from where the steady second began. */
 const MAX_STEADY_MOVEMENT = 0.15;
 
-export interface SteadyCaptureOptions<Result> {
+interface SteadyCaptureOptions<Result> {
   /** The samples are spread evenly over the steady second, with the last one at its end. */
   sampleCount: number;
   checkPose: PoseCheck;
@@ -18,7 +18,7 @@ export interface SteadyCaptureOptions<Result> {
   onGuidance(guidance: Guidance): void;
 }
 
-export interface SteadyCapture<Result> {
+interface SteadyCapture<Result> {
   results: Result[];
   lastSample: FaceSample;
   trackId: number;

@@ -2,7 +2,7 @@ import type { SystemClock } from '../../device/Device';
 import type { KeyValueStore } from '../../device/storage';
 import { tryWrite } from '../sync/recordStore';
 
-export const MAX_FAILURE_COUNT = 5;
+const MAX_FAILURE_COUNT = 5;
 
 export interface Locked {
   status: 'locked';

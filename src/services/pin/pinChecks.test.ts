@@ -4,8 +4,9 @@ import {
   FAKE_KIOSK_EMPLOYEE,
 } from '../../../dev/fakeApi/kioskRoutes';
 import { createScriptedTemplates } from '../../../dev/standIns/camera/scriptedFaces';
-import { MINUTE_MS, skipTime, startTerminal } from '../../../test/terminal/terminalHarness';
+import { skipTime, startTerminal } from '../../../test/terminal/terminalHarness';
 import { MODEL_ID } from '../face/faceVector';
+import { MINUTE_MS } from '../time/durations';
 
 const ENTRY = { employeeNumber: '0042', pin: FAKE_EMPLOYEE_PIN, isForPinOnlyEmployees: false };
 const ACCEPTED = { status: 'accepted', employeeId: FAKE_KIOSK_EMPLOYEE.id };

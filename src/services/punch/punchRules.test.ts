@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import moment from 'moment-timezone';
 
+import { MINUTE_MS } from '../time/durations';
 import { findRepeatedPunchTime, type PunchKind, summarizeNextPunch } from './punchRules';
 
 /** Each entry of `history` is a kind and a site-local time, such as `in 2026-03-02 09:00`. */
@@ -101,7 +102,7 @@ test('in any time zone and history order, each site day alternates from "in"', (
       const getDate = (instant: number | string) => moment.tz(instant, timeZone).format('L');
       let nowMs = startMs;
       for (const [gapMinutes, insertionIndex] of steps) {
-        nowMs += gapMinutes * 60_000;
+        nowMs += gapMinutes * MINUTE_MS;
         const { kind } = summarizeNextPunch({
           punches,
           nowMs,

@@ -1,9 +1,10 @@
 import moment from 'moment-timezone';
 
 import type { RecentPunch } from '../../redux/api/generatedApi';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
 
-export const REPEAT_GUARD_MS = 60_000;
-export const MAX_OVERNIGHT_SHIFT_MS = 16 * 3_600_000;
+const REPEAT_GUARD_MS = 60_000;
+const MAX_OVERNIGHT_SHIFT_MS = 16 * HOUR_MS;
 
 export type PunchKind = RecentPunch['kind'];
 
@@ -43,7 +44,7 @@ function isShiftOpen(punch: TimedPunch, input: PunchRuleInput): boolean {
 
 /** Drops the seconds of each time, as the timesheet does. */
 function countMinutes(startMs: number, endMs: number): number {
-  return Math.floor(endMs / 60_000) - Math.floor(startMs / 60_000);
+  return Math.floor(endMs / MINUTE_MS) - Math.floor(startMs / MINUTE_MS);
 }
 
 function sumWorkedMinutes(

@@ -2,11 +2,11 @@ import { FAKE_KIOSK_EMPLOYEE } from '../../../dev/fakeApi/kioskRoutes';
 import { FakeApiError } from '../../../dev/fakeApi/fakeRouter';
 import {
   flushSync,
-  HOUR_MS,
   skipTime,
   START_TIME,
   startTerminal,
 } from '../../../test/terminal/terminalHarness';
+import { HOUR_MS } from '../time/durations';
 
 test('a face punch reaches the server with its score', async () => {
   const { kiosk, recordPunch } = await startTerminal();

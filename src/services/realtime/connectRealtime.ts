@@ -14,7 +14,7 @@ export type RealtimeEventName =
   | 'invitation:updated'
   | 'rollCall:updated';
 
-export interface RealtimeOptions {
+interface RealtimeOptions {
   serverUrl: string;
   transport: Transport;
   /** Read at every connection attempt, so a refreshed token is used. */

@@ -5,9 +5,10 @@ import type {
   RollCallResponse,
   RollCallUpdate,
 } from '../../redux/api/generatedApi';
+import { HOUR_MS } from '../time/durations';
 
 /** The server applies the same limit. */
-export const MAX_DURATION_MS = 12 * 3_600_000;
+const MAX_DURATION_MS = 12 * HOUR_MS;
 
 export type ChangeContent =
   | { type: 'start'; previousId: string | null; people: PresentPerson[] }

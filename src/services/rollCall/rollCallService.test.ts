@@ -8,7 +8,8 @@ import {
 } from '../../../dev/fakeApi/rollCallRoutes';
 import { dumpRollCallStores } from '../../../test/app/storedRollCall';
 import { startRollCallTerminal } from '../../../test/terminal/rollCallHarness';
-import { flushSync, HOUR_MS, skipTime, START_TIME } from '../../../test/terminal/terminalHarness';
+import { flushSync, skipTime, START_TIME } from '../../../test/terminal/terminalHarness';
+import { HOUR_MS } from '../time/durations';
 
 const PEOPLE = ['Ada', 'Ben', 'Chen'].map((name, index) =>
   createFakePerson(name, { id: `p${index}` }),

@@ -2,7 +2,8 @@ import { FakeApiError } from '../../../dev/fakeApi/fakeRouter';
 import { FAKE_KIOSK_EMPLOYEE } from '../../../dev/fakeApi/kioskRoutes';
 import { createFakePerson } from '../../../dev/fakeApi/rollCallRoutes';
 import { startRollCallTerminal } from '../../../test/terminal/rollCallHarness';
-import { CHECK_IN, flushSync, HOUR_MS, skipTime } from '../../../test/terminal/terminalHarness';
+import { CHECK_IN, flushSync, skipTime } from '../../../test/terminal/terminalHarness';
+import { HOUR_MS } from '../time/durations';
 
 const AMARA = createFakePerson(FAKE_KIOSK_EMPLOYEE.name, {
   id: FAKE_KIOSK_EMPLOYEE.id,

@@ -8,8 +8,9 @@ import type {
 import { summarizeNextPunch } from '../punch/punchRules';
 import type { QueueItem, QueueItemOf } from '../sync/queueItem';
 import type { TerminalService } from '../terminal/terminalService';
+import { HOUR_MS } from '../time/durations';
 
-const UNCLOSED_STAY_MS = 24 * 3_600_000;
+const UNCLOSED_STAY_MS = 24 * HOUR_MS;
 
 type Site = Pick<SiteResponse, 'id' | 'timeZone'>;
 

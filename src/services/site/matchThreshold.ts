@@ -1,7 +1,7 @@
 export const MIN_THRESHOLD = 0.6;
 export const MAX_THRESHOLD = 0.95;
 
-export type ThresholdLevel = 'unsafe' | 'lenient' | 'balanced' | 'strict' | 'veryStrict';
+type ThresholdLevel = 'unsafe' | 'lenient' | 'balanced' | 'strict' | 'veryStrict';
 
 export function getThresholdLevel(threshold: number): ThresholdLevel {
   if (threshold < 0.78) {

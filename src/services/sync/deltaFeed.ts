@@ -1,14 +1,14 @@
 import type { KeyValueStore } from '../../device/storage';
 import { createRecordStore } from './recordStore';
 
-export interface DeltaPage {
+interface DeltaPage {
   nextCursor: string;
   hasMore: boolean;
   /** Set on the first page of a full sync, which replaces the cached records. */
   fullSyncCount: number | null;
 }
 
-export interface FeedPosition {
+interface FeedPosition {
   cursor: string | null;
   /** False until the last page of the full sync is stored. */
   isComplete: boolean;

@@ -1,4 +1,4 @@
-export interface Emitter<T> {
+interface Emitter<T> {
   emit(value: T): void;
   /** Returns the unsubscriber. */
   subscribe(listener: (value: T) => void): () => void;

@@ -1,11 +1,11 @@
 import {
   CHECK_IN,
   flushSync,
-  HOUR_MS,
   JPEG,
   skipTime,
   startTerminal,
 } from '../../../test/terminal/terminalHarness';
+import { HOUR_MS } from '../time/durations';
 import { MAX_BATCH_SIZE } from './punchSender';
 
 async function reconnectWithTwoVisits() {

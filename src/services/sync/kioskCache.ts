@@ -6,10 +6,11 @@ import type {
   KioskVisit,
   RecentPunch,
 } from '../../redux/api/generatedApi';
+import { HOUR_MS } from '../time/durations';
 import { createDeltaFeed, type DeltaFeed } from './deltaFeed';
 import { createRecordStore, type RecordStore } from './recordStore';
 
-const INVITATION_RETENTION_MS = 48 * 3_600_000;
+const INVITATION_RETENTION_MS = 48 * HOUR_MS;
 
 /** The terminal's copy of its site's people and visits. */
 export interface KioskCache {

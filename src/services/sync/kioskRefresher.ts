@@ -6,7 +6,7 @@ import type { SessionContext } from './sessionContext';
 /** Replaces lost socket events, and bounds how long a silent server goes unnoticed. */
 export const REFRESH_INTERVAL_MS = 60_000;
 
-export interface KioskRefresher {
+interface KioskRefresher {
   markStale(): void;
   /** Fetches at most one page, so that sending never waits long. Resolves with whether more is due. */
   pullDuePage(): Promise<boolean>;

@@ -3,9 +3,9 @@ import type { SyncSession } from './syncSession';
 import { isRefusal } from './terminalClient';
 
 /** A person is waiting, and the kiosk can continue without the server. */
-export const LIVE_TIMEOUT_MS = 4_000;
+const LIVE_TIMEOUT_MS = 4_000;
 
-export type LiveResult<T> =
+type LiveResult<T> =
   { status: 'answered'; body: T } | { status: 'refused'; code: string } | { status: 'unavailable' };
 
 /** Posts to the server, unless the last sync showed that it is unreachable. */

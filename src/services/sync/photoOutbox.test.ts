@@ -1,12 +1,7 @@
 import { FakeApiError } from '../../../dev/fakeApi/fakeRouter';
 import { addKioskRoutes } from '../../../dev/fakeApi/kioskRoutes';
-import {
-  flushSync,
-  HOUR_MS,
-  JPEG,
-  skipTime,
-  startTerminal,
-} from '../../../test/terminal/terminalHarness';
+import { flushSync, JPEG, skipTime, startTerminal } from '../../../test/terminal/terminalHarness';
+import { HOUR_MS } from '../time/durations';
 
 test("a snapshot taken offline is uploaded under its punch's key after a restart", async () => {
   const { kiosk, recordPunch, restartApp, setOnline } = await startTerminal();

@@ -1,13 +1,8 @@
 import { FakeApiError } from '../../../dev/fakeApi/fakeRouter';
 import { addKioskRoutes } from '../../../dev/fakeApi/kioskRoutes';
-import {
-  flushSync,
-  HOUR_MS,
-  MINUTE_MS,
-  skipTime,
-  startTerminal,
-} from '../../../test/terminal/terminalHarness';
+import { flushSync, skipTime, startTerminal } from '../../../test/terminal/terminalHarness';
 import type { PunchBatch } from '../../redux/api/generatedApi';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
 
 const BATCH_ROUTE = 'POST /punches/batch';
 

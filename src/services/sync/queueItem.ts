@@ -10,7 +10,7 @@ export interface ItemSummary {
   createdAt: string;
 }
 
-export type ItemContent =
+type ItemContent =
   | { type: 'punch'; punch: TerminalPunch }
   | { type: 'visit'; visit: VisitCreate & { code: string } }
   | { type: 'checkout'; visitId: string }

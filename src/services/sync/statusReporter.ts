@@ -5,7 +5,7 @@ import type { SessionContext } from './sessionContext';
 const MIN_REPEAT_INTERVAL_MS = 30_000;
 
 /** Reports the queue's counts, and corrects the clock from the response. */
-export type ReportStatus = (hasBacklog: boolean) => Promise<void>;
+type ReportStatus = (hasBacklog: boolean) => Promise<void>;
 
 export function createStatusReporter({
   device,

@@ -1,6 +1,6 @@
 const INITIAL_BACKOFF_MS = 1_000;
 /** With the 10 s request timeout, an attempt starts within 30 s of the server's return. */
-export const MAX_BACKOFF_MS = 20_000;
+const MAX_BACKOFF_MS = 20_000;
 /** Limits the request rate while events arrive continuously. */
 export const RERUN_DELAY_MS = 300;
 

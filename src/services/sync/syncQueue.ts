@@ -2,7 +2,7 @@ import type { KeyValueStore } from '../../device/storage';
 import type { NewQueueItem, QueueItem, QueueItemOf, QueueItemType } from './queueItem';
 import { createRecordStore } from './recordStore';
 
-export interface QueueCounts {
+interface QueueCounts {
   pendingCount: number;
   failedCount: number;
   /** Failed items other than photos. */

@@ -1,14 +1,10 @@
 import { FakeApiError } from '../../../dev/fakeApi/fakeRouter';
 import { FAKE_KIOSK_EMPLOYEE } from '../../../dev/fakeApi/kioskRoutes';
 import { createScriptedTemplates } from '../../../dev/standIns/camera/scriptedFaces';
-import {
-  flushSync,
-  MINUTE_MS,
-  START_TIME,
-  startTerminal,
-} from '../../../test/terminal/terminalHarness';
+import { flushSync, START_TIME, startTerminal } from '../../../test/terminal/terminalHarness';
 import type { KioskDataPage } from '../../redux/api/generatedApi';
 import { decodeFaceVector, MODEL_ID } from '../face/faceVector';
+import { MINUTE_MS } from '../time/durations';
 
 const TEMPLATES_ROUTE = 'GET /sites/:id/templates';
 const KIOSK_DATA_ROUTE = 'GET /sites/:id/kiosk-data';

@@ -4,6 +4,7 @@ import type { TemplatePage } from '../../redux/api/generatedApi';
 import { type ApiError, toApiError } from '../api/apiError';
 import type { Transport } from '../api/transport';
 import { connectRealtime, type RealtimeEventName } from '../realtime/connectRealtime';
+import { MINUTE_MS } from '../time/durations';
 import { eraseClosedVisitVectors } from '../visit/openVisits';
 import { type EmployeePunch, removeOutdatedRecords } from './kioskCache';
 import { createKioskRefresher, REFRESH_INTERVAL_MS } from './kioskRefresher';
@@ -22,7 +23,7 @@ import {
 } from './terminalClient';
 import { sendPendingVisits } from './visitSender';
 
-const TEMPLATE_INTERVAL_MS = 15 * 60_000;
+const TEMPLATE_INTERVAL_MS = 15 * MINUTE_MS;
 
 interface EventPayload {
   ids?: string[];

@@ -3,7 +3,7 @@ import type { TerminalState } from './terminalState';
 
 type SyncFault = 'offline' | 'unauthorised' | 'serverError' | 'deviceError';
 
-export type SyncStatus = 'synced' | 'syncing' | 'failedItems' | SyncFault;
+type SyncStatus = 'synced' | 'syncing' | 'failedItems' | SyncFault;
 
 function classifySyncError({ status, code }: ApiError): SyncFault {
   if (status === null) {

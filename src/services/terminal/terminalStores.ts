@@ -7,6 +7,7 @@ import { createRecordStore } from '../sync/recordStore';
 import { createSyncQueue, type SyncQueue } from '../sync/syncQueue';
 import { createTemplateCache, type TemplateCache } from '../sync/templateCache';
 import { type CorrectedClock, createCorrectedClock } from '../time/correctedClock';
+import { MINUTE_MS } from '../time/durations';
 
 /**
  * Each store is a separate file, so losing the token or a cache cannot affect the queue. The suffix
@@ -21,7 +22,7 @@ export const STORE_IDS = {
 };
 
 const PAIRING_ID = 'current';
-const PIN_LOCKOUT_MS = 5 * 60_000;
+const PIN_LOCKOUT_MS = 5 * MINUTE_MS;
 const CODE_LOCKOUT_MS = 60_000;
 
 export type TerminalDevice = Pick<

@@ -1,12 +1,7 @@
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
-import {
-  HOUR_MS,
-  MINUTE_MS,
-  skipTime,
-  START_TIME,
-  startTerminal,
-} from '../../../test/terminal/terminalHarness';
+import { skipTime, START_TIME, startTerminal } from '../../../test/terminal/terminalHarness';
 import { createCorrectedClock } from './correctedClock';
+import { HOUR_MS, MINUTE_MS } from './durations';
 
 async function startTerminalWithSlowClock() {
   const terminal = await startTerminal();

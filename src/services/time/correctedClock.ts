@@ -2,11 +2,12 @@ import type { SystemClock } from '../../device/Device';
 import type { KeyValueStore } from '../../device/storage';
 import { REQUEST_TIMEOUT_MS } from '../api/httpClient';
 import { tryWrite } from '../sync/recordStore';
+import { MINUTE_MS } from './durations';
 
 const REFERENCE_KEY = 'clockReference';
 const OFFSET_TOLERANCE_MS = 1_000;
 /** How far the time may precede the last server time before the wall clock counts as reset. */
-const RESET_TOLERANCE_MS = 5 * 60_000;
+const RESET_TOLERANCE_MS = 5 * MINUTE_MS;
 
 interface ClockReference {
   /** The corrected time minus the wall clock. */

@@ -8,7 +8,7 @@ export interface DateRange {
   endDate: string;
 }
 
-export type PeriodUnit = 'day' | 'week' | 'month';
+type PeriodUnit = 'day' | 'week' | 'month';
 
 export function addDays(date: string, dayCount: number): string {
   return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { MINUTE_MS } from './durations';
 import { formatSiteTime, getSiteDate } from './formatTime';
 import { resolveLocalTime } from './localTime';
 
@@ -28,11 +29,14 @@ test('a clock change of half an hour is resolved', () => {
 });
 
 test('every instant is among the resolutions of its own local time', () => {
-  const epochMinutes = fc.integer({ min: Date.UTC(2026) / 60_000, max: Date.UTC(2027) / 60_000 });
+  const epochMinutes = fc.integer({
+    min: Date.UTC(2026) / MINUTE_MS,
+    max: Date.UTC(2027) / MINUTE_MS,
+  });
   const timeZones = fc.constantFrom('America/Santiago', 'Pacific/Kiritimati', 'Asia/Kathmandu');
   fc.assert(
     fc.property(epochMinutes, timeZones, (epochMinute, timeZone) => {
-      const epochMs = epochMinute * 60_000;
+      const epochMs = epochMinute * MINUTE_MS;
       const date = getSiteDate(epochMs, timeZone);
       const instants = resolveLocalTime(date, formatSiteTime(epochMs, timeZone), timeZone);
       expect(instants.map(Date.parse)).toContain(epochMs);

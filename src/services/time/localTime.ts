@@ -1,7 +1,8 @@
 import moment from 'moment-timezone';
 
+import { DAY_MS, MINUTE_MS } from './durations';
+
 const LOCAL_TIME_FORMAT = 'YYYY-MM-DD HH:mm';
-const DAY_MS = 86_400_000;
 
 /**
  * Returns each instant, as RFC 3339 text and earliest first, at which clocks in `timeZone` show
@@ -14,7 +15,7 @@ export function resolveLocalTime(date: string, time: string, timeZone: string): 
     moment.tz(epochMs, timeZone).utcOffset(),
   );
   return [...new Set(nearbyOffsets)]
-    .map(offsetMinutes => moment.tz(wallClockMs - offsetMinutes * 60_000, timeZone))
+    .map(offsetMinutes => moment.tz(wallClockMs - offsetMinutes * MINUTE_MS, timeZone))
     .filter(candidate => candidate.format(LOCAL_TIME_FORMAT) === localTime)
     .map(candidate => candidate.format());
 }

@@ -1,12 +1,7 @@
 import { FakeApiError } from '../../../dev/fakeApi/fakeRouter';
 import { addKioskRoutes, FAKE_VISIT_CODE } from '../../../dev/fakeApi/kioskRoutes';
-import {
-  CHECK_IN,
-  flushSync,
-  JPEG,
-  MINUTE_MS,
-  startTerminal,
-} from '../../../test/terminal/terminalHarness';
+import { CHECK_IN, flushSync, JPEG, startTerminal } from '../../../test/terminal/terminalHarness';
+import { MINUTE_MS } from '../time/durations';
 
 test("online, the visitor gets the server's code", async () => {
   const { service } = await startTerminal();

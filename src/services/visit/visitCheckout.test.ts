@@ -2,13 +2,12 @@ import { FakeApiError } from '../../../dev/fakeApi/fakeRouter';
 import { createScriptedTemplates } from '../../../dev/standIns/camera/scriptedFaces';
 import {
   CHECK_IN,
-  HOUR_MS,
-  MINUTE_MS,
   skipTime,
   START_TIME,
   startTerminal,
 } from '../../../test/terminal/terminalHarness';
 import { decodeFaceVector, encodeFaceVector, MODEL_ID } from '../face/faceVector';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
 
 const FACE = decodeFaceVector(createScriptedTemplates(1)[0]);
 const OTHER_FACE = decodeFaceVector(createScriptedTemplates(2)[0]);

@@ -9,6 +9,7 @@ import { useCorrectedTime } from '../../../hooks/terminal/useCorrectedTime';
 import { useCurrentSite } from '../../../hooks/useSession';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import type { VisitResponse } from '../../../redux/api/generatedApi';
+import { MINUTE_MS } from '../../../services/time/durations';
 import { PersonRow, type SelectableRowProps } from '../PersonRow';
 import { StatusBadge } from '../StatusBadge';
 
@@ -17,7 +18,7 @@ const LONG_WAIT_MINUTES = 10;
 function WaitingBadges({ visit }: { visit: VisitResponse }): ReactElement {
   const { t } = useTranslation('desk');
   const { formatDuration } = useTimeFormat(useCurrentSite().timeZone);
-  const waitingMinutes = Math.ceil((useCorrectedTime() - Date.parse(visit.checkInAt)) / 60_000);
+  const waitingMinutes = Math.ceil((useCorrectedTime() - Date.parse(visit.checkInAt)) / MINUTE_MS);
   return (
     <View style={styles.badges}>
       <Badge

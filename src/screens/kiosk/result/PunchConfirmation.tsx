@@ -16,6 +16,7 @@ import { Text } from '../../../components/text/Text';
 import { useKioskSite } from '../../../hooks/terminal/useTerminalState';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import type { RecordedPunch } from '../../../services/punch/recordPunch';
+import { DAY_MS } from '../../../services/time/durations';
 import { getSiteDate } from '../../../services/time/formatTime';
 import { createThemedStyles } from '../../../themes/createThemedStyles';
 import { RADII } from '../../../themes/tokens';
@@ -24,7 +25,7 @@ import { ReturnCountdown } from './ReturnCountdown';
 
 const CONFIRMATION_MS = 3000;
 /** Beyond this age, a weekday alone would be ambiguous. */
-const MAX_WEEKDAY_AGE_MS = 6 * 86_400_000;
+const MAX_WEEKDAY_AGE_MS = 6 * DAY_MS;
 const SUMMARY_ITEM_WIDTH = 320;
 const LONG_NAME_LENGTH = 24;
 

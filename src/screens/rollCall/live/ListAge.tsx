@@ -7,8 +7,8 @@ import { IconText } from '../../../components/display/IconText';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import type { RollCallState } from '../../../services/rollCall/rollCallState';
 import { joinDetails } from '../../../services/text/joinDetails';
+import { MINUTE_MS } from '../../../services/time/durations';
 
-const MINUTE_MS = 60_000;
 const MAX_RELATIVE_MINUTES = 24 * 60;
 
 interface ListAgeProps {

@@ -8,6 +8,7 @@ import { Text } from '../../../components/text/Text';
 import { useRosterFilter } from '../../../hooks/rollCall/useRosterFilter';
 import type { RollCallResponse } from '../../../redux/api/generatedApi';
 import { countSafe, type RosterEntry } from '../../../services/rollCall/roster';
+import { HOUR_MS } from '../../../services/time/durations';
 import { useLayoutSize } from '../../../themes/useLayoutSize';
 import { NoMatchState } from '../NoMatchState';
 import { ProgressCard } from '../ProgressCard';
@@ -20,7 +21,7 @@ import { RosterLayout } from './RosterLayout';
 import { SyncNotices } from './SyncNotices';
 import type { RollCallViewProps } from './viewProps';
 
-const RESTART_NOTICE_DELAY_MS = 3_600_000;
+const RESTART_NOTICE_DELAY_MS = HOUR_MS;
 
 interface MarkingViewProps extends RollCallViewProps {
   rollCall: RollCallResponse;

@@ -13,6 +13,7 @@ import {
 import { chooseOption, fillField, openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/renderApp';
 import { dumpRollCallStores } from '../../../../test/app/storedRollCall';
+import { HOUR_MS, MINUTE_MS } from '../../../services/time/durations';
 
 const PEOPLE = [
   createFakePerson('José Ruiz'),
@@ -105,7 +106,7 @@ test('marking continues after someone else has ended the roll call', async () =>
 });
 
 test('starting again clears the marks of a drill that nobody ended', async () => {
-  const startedAt = new Date(Date.now() - 5 * 3_600_000).toISOString();
+  const startedAt = new Date(Date.now() - 5 * HOUR_MS).toISOString();
   await openRollCall({ rollCall: { ...RUNNING, startedAt, marks: PEOPLE.map(createFakeMark) } });
 
   await pressButton('Start again');
@@ -134,7 +135,7 @@ test('a terminal that is behind is named', async () => {
 test('after an offline restart the stored list shows its age', async () => {
   const { api, device, restartApp } = await openRollCall();
   api.setReachable(false);
-  device.clock.getEpochMs = () => Date.now() + 42 * 60_000;
+  device.clock.getEpochMs = () => Date.now() + 42 * MINUTE_MS;
 
   await restartApp();
   await pressButton('Roll call');
