@@ -56,7 +56,12 @@ export function DeviceControls({ controls }: { controls: PreviewControls }): Rea
       />
       <OptionSelect<Framing>
         label="Position"
-        options={{ centred: 'Centred', far: 'Far', offCentre: 'Off centre', twoFaces: 'Two faces' }}
+        options={{
+          centered: 'Centred',
+          far: 'Far',
+          offCenter: 'Off centre',
+          twoFaces: 'Two faces',
+        }}
         onSelect={camera.setFraming}
       />
       <Toggle label="Printed photo" isInitiallyOn={false} onToggle={camera.setPrinted} />

@@ -6,7 +6,7 @@ import { openFaceClock } from '../browser/kioskInteractions';
 
 const HINTS_BY_FRAMING = [
   ['far', 'Come a little closer'],
-  ['offCentre', 'Move to the centre'],
+  ['offCenter', 'Move to the centre'],
   ['twoFaces', 'One person at a time'],
 ] as const;
 

@@ -78,7 +78,7 @@ test('an invitation is delivered with a QR code that the terminal accepts', asyn
 
   const png = await readAttachment(await waitForEmail(address), 'image/png');
   const { data, info } = await sharp(png)
-    .toColourspace('srgb')
+    .toColorspace('srgb')
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });

@@ -90,9 +90,9 @@ test('capture hints', async () => {
 
   for (const [name, heading, framing, isDark] of [
     ['too-far', 'Come a little closer', 'far', false],
-    ['off-centre', 'Move to the centre', 'offCentre', false],
+    ['off-centre', 'Move to the centre', 'offCenter', false],
     ['two-faces', 'One person at a time', 'twoFaces', false],
-    ['too-dark', "It's too dark", 'centred', true],
+    ['too-dark', "It's too dark", 'centered', true],
   ] as const) {
     await pressButton(page, 'Back');
     await setHeadMotion(page, 'still');

@@ -36,7 +36,7 @@ test('counts each outcome, and a photo without a face as a failed try', () => {
 
   expect(measureAccuracy({ employees, strangerProbes: [stranger, first] }, [0.8])[0]).toEqual({
     threshold: 0.8,
-    firstTryAcceptRate: 0.5,
+    firstAttemptAcceptRate: 0.5,
     wrongPersonRate: 0.25,
     strangerAcceptRate: 0.5,
   });

@@ -20,7 +20,7 @@ export interface Split {
 /** A rate is a fraction of the tries, or null when there were none. */
 export interface Accuracy {
   threshold: number;
-  firstTryAcceptRate: number | null;
+  firstAttemptAcceptRate: number | null;
   wrongPersonRate: number | null;
   strangerAcceptRate: number | null;
 }
@@ -88,7 +88,7 @@ export function measureAccuracy(
     return probe && matchFace(probe, index, Math.min(...thresholds));
   }
 
-  const tries = employees.flatMap(({ name, probes }) =>
+  const attempts = employees.flatMap(({ name, probes }) =>
     probes
       .map(matchProbe)
       .map(match => ({ score: match?.score ?? 0, isCorrect: match?.id === name })),
@@ -96,11 +96,11 @@ export function measureAccuracy(
   const strangerScores = strangerProbes.map(probe => matchProbe(probe)?.score ?? 0);
   return thresholds.map(threshold => ({
     threshold,
-    firstTryAcceptRate: computeRate(
-      tries.map(({ score, isCorrect }) => score >= threshold && isCorrect),
+    firstAttemptAcceptRate: computeRate(
+      attempts.map(({ score, isCorrect }) => score >= threshold && isCorrect),
     ),
     wrongPersonRate: computeRate(
-      tries.map(({ score, isCorrect }) => score >= threshold && !isCorrect),
+      attempts.map(({ score, isCorrect }) => score >= threshold && !isCorrect),
     ),
     strangerAcceptRate: computeRate(strangerScores.map(score => score >= threshold)),
   }));

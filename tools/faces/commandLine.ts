@@ -34,14 +34,14 @@ export function printRate(label: string, outcomes: boolean[]): void {
 
 /** Returns the printed rows. */
 export function printAccuracyTable(split: Split): Accuracy[] {
-  const tryCount = split.employees.flatMap(employee => employee.probes).length;
+  const attemptCount = split.employees.flatMap(employee => employee.probes).length;
   console.log(
-    `${split.employees.length} enrolled, ${tryCount} tries by them, ${split.strangerProbes.length} by strangers`,
+    `${split.employees.length} enrolled, ${attemptCount} tries by them, ${split.strangerProbes.length} by strangers`,
   );
   const accuracies = measureAccuracy(split, REPORTED_THRESHOLDS);
   const rows = accuracies.map(accuracy => {
-    const { threshold, firstTryAcceptRate, wrongPersonRate, strangerAcceptRate } = accuracy;
-    const rates = [firstTryAcceptRate, wrongPersonRate, strangerAcceptRate];
+    const { threshold, firstAttemptAcceptRate, wrongPersonRate, strangerAcceptRate } = accuracy;
+    const rates = [firstAttemptAcceptRate, wrongPersonRate, strangerAcceptRate];
     return [threshold.toFixed(2), ...rates.map(formatRate)];
   });
   for (const row of [['Threshold', 'First try', 'Wrong person', 'Stranger'], ...rows]) {

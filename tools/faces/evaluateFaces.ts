@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { DEFAULT_THRESHOLD, splitPeople } from './accuracy';
 import { getDirectoryArgument, printAccuracyTable, printRate, runCommand } from './commandLine';
-import { analysePeople, listPeople } from './photoAnalysis';
+import { analyzePeople, listPeople } from './photoAnalysis';
 
 const USAGE =
   'npm run evaluate:faces -- DIRECTORY [--enrolled COUNT] [--seed TEXT] [--cache DIRECTORY] [--json]';
@@ -28,7 +28,7 @@ async function evaluateFaces(): Promise<void> {
     );
   }
 
-  const peopleWithVectors = (await analysePeople(people, values.cache)).map(({ name, photos }) => ({
+  const peopleWithVectors = (await analyzePeople(people, values.cache)).map(({ name, photos }) => ({
     name,
     photos: photos.map(photo => photo.analysis?.vector ?? null),
   }));

@@ -8,7 +8,7 @@ import { measureTurn } from '../../src/services/face/headTurnChallenge';
 import { shuffleItems } from './accuracy';
 import { getDirectoryArgument, printRate, runCommand } from './commandLine';
 import {
-  analysePeople,
+  analyzePeople,
   detectCentralFace,
   listPeople,
   reportProgress,
@@ -100,7 +100,7 @@ async function evaluateHeadTurn(): Promise<void> {
     allowPositionals: true,
   });
   const namePattern = new RegExp(values.names);
-  const people = await analysePeople(
+  const people = await analyzePeople(
     listPeople(getDirectoryArgument(positionals, USAGE)).filter(({ name }) =>
       namePattern.test(name),
     ),

@@ -12,7 +12,7 @@ import {
 import { measureTurn } from '../../src/services/face/headTurnChallenge';
 import type { Probe, Split } from './accuracy';
 import { getDirectoryArgument, printAccuracyTable, printRate, runCommand } from './commandLine';
-import { analysePeople, listPeople, type PhotoAnalysis } from './photoAnalysis';
+import { analyzePeople, listPeople, type PhotoAnalysis } from './photoAnalysis';
 
 const USAGE = 'npm run evaluate:nuaa -- DIRECTORY [--cache DIRECTORY]';
 
@@ -25,7 +25,7 @@ interface Clip {
 
 async function readClips(directory: string, cacheDirectory?: string): Promise<Clip[]> {
   const clips: Record<string, Clip> = {};
-  for (const { name, photos } of await analysePeople(listPeople(directory), cacheDirectory)) {
+  for (const { name, photos } of await analyzePeople(listPeople(directory), cacheDirectory)) {
     for (const { filePath, analysis } of photos) {
       const fields = path.basename(filePath).split('_').slice(0, 4);
       clips[fields.join()] ??= { personName: name, dateNumber: Number(fields[3]), frames: [] };
@@ -36,17 +36,17 @@ async function readClips(directory: string, cacheDirectory?: string): Promise<Cl
 }
 
 /** Divides a clip into tries of consecutive frames. A try without a probe is null. */
-function listTries({ frames }: Clip, frameCount: number): (FaceProbe | null)[] {
+function listAttempts({ frames }: Clip, frameCount: number): (FaceProbe | null)[] {
   return Array.from({ length: Math.floor(frames.length / frameCount) }, (_, index) => {
-    const tryFrames = frames.slice(index * frameCount, (index + 1) * frameCount);
-    return tryFrames.every(frame => frame !== null) ? combineFrames(tryFrames) : null;
+    const attemptFrames = frames.slice(index * frameCount, (index + 1) * frameCount);
+    return attemptFrames.every(frame => frame !== null) ? combineFrames(attemptFrames) : null;
   });
 }
 
 /** People recorded on several dates enrol on the first and try on the others. The rest are strangers. */
 function splitByDate(clips: Clip[], frameCount: number): Split {
   function listProbes(clip: Clip): Probe[] {
-    return listTries(clip, frameCount).map(probe => probe?.vector ?? null);
+    return listAttempts(clip, frameCount).map(probe => probe?.vector ?? null);
   }
 
   const split: Split = { employees: [], strangerProbes: [] };
@@ -67,7 +67,7 @@ function splitByDate(clips: Clip[], frameCount: number): Split {
 }
 
 function listPassiveOutcomes(clip: Clip): boolean[] {
-  return listTries(clip, PROBE_FRAME_COUNT).flatMap(probe => (probe ? [probe.isLive] : []));
+  return listAttempts(clip, PROBE_FRAME_COUNT).flatMap(probe => (probe ? [probe.isLive] : []));
 }
 
 /** For each frontal frame: do two consecutive frames anywhere in the clip count as its head turn? */

@@ -6,8 +6,8 @@ import { nodeFaceEngine, readPhoto } from '../../dev/standIns/camera/photoFiles'
 import type { MeshFace } from '../../dev/standIns/models/faceDetector';
 import { nodeFaceDetector } from '../../dev/standIns/models/nodeModels';
 import type { PixelImage } from '../../src/device/camera';
-import { computeDistance, getBoxCentre } from '../../src/services/face/faceGeometry';
-import { analyseFrame, type FrameAnalysis } from '../../src/services/face/faceProbe';
+import { computeDistance, getBoxCenter } from '../../src/services/face/faceGeometry';
+import { analyzeFrame, type FrameAnalysis } from '../../src/services/face/faceProbe';
 import { decodeFaceVector, encodeFaceVector } from '../../src/services/face/faceVector';
 
 const PHOTO_FILE_PATTERN = /^[^.].*\.(jpe?g|png)$/i;
@@ -22,7 +22,7 @@ export interface Person<Photo> {
   photos: Photo[];
 }
 
-interface AnalysedPhoto {
+interface AnalyzedPhoto {
   filePath: string;
   /** Null when no face was detected. */
   analysis: PhotoAnalysis | null;
@@ -46,22 +46,22 @@ export function listPeople(directory: string): Person<string>[] {
 /** In a photo of several people, the label belongs to the one in the centre. */
 export async function detectCentralFace(image: PixelImage): Promise<MeshFace | undefined> {
   function measureOffset(face: MeshFace): number {
-    return computeDistance(getBoxCentre(face.box), { x: image.width / 2, y: image.height / 2 });
+    return computeDistance(getBoxCenter(face.box), { x: image.width / 2, y: image.height / 2 });
   }
 
   const faces = await nodeFaceDetector.detectFaces(image);
   return faces.sort((first, second) => measureOffset(first) - measureOffset(second))[0];
 }
 
-async function analysePhoto(filePath: string): Promise<PhotoAnalysis | null> {
+async function analyzePhoto(filePath: string): Promise<PhotoAnalysis | null> {
   const image = await readPhoto(filePath).catch((error: Error) => {
     throw new Error(`Cannot decode ${filePath}: ${error.message}`);
   });
   const face = await detectCentralFace(image);
-  return face ? { face, ...(await analyseFrame(nodeFaceEngine, { image, face })) } : null;
+  return face ? { face, ...(await analyzeFrame(nodeFaceEngine, { image, face })) } : null;
 }
 
-async function analyseWithCache(
+async function analyzeWithCache(
   filePath: string,
   cacheDirectory: string,
 ): Promise<PhotoAnalysis | null> {
@@ -71,7 +71,7 @@ async function analyseWithCache(
     const entry = JSON.parse(readFileSync(cachePath, 'utf8'));
     return entry && { ...entry, vector: decodeFaceVector(entry.vector) };
   }
-  const analysis = await analysePhoto(filePath);
+  const analysis = await analyzePhoto(filePath);
   const entry = analysis && { ...analysis, vector: encodeFaceVector(analysis.vector) };
   mkdirSync(cacheDirectory, { recursive: true });
   writeFileSync(cachePath, JSON.stringify(entry));
@@ -84,23 +84,23 @@ export function reportProgress(completedCount: number, totalCount: number): void
   }
 }
 
-export async function analysePeople(
+export async function analyzePeople(
   people: Person<string>[],
   cacheDirectory?: string,
-): Promise<Person<AnalysedPhoto>[]> {
+): Promise<Person<AnalyzedPhoto>[]> {
   const totalCount = people.flatMap(person => person.photos).length;
-  const analysedPeople: Person<AnalysedPhoto>[] = [];
+  const analyzedPeople: Person<AnalyzedPhoto>[] = [];
   let completedCount = 0;
   for (const { name, photos: filePaths } of people) {
-    const photos: AnalysedPhoto[] = [];
+    const photos: AnalyzedPhoto[] = [];
     for (const filePath of filePaths) {
       const analysis = cacheDirectory
-        ? await analyseWithCache(filePath, cacheDirectory)
-        : await analysePhoto(filePath);
+        ? await analyzeWithCache(filePath, cacheDirectory)
+        : await analyzePhoto(filePath);
       photos.push({ filePath, analysis });
       reportProgress(++completedCount, totalCount);
     }
-    analysedPeople.push({ name, photos });
+    analyzedPeople.push({ name, photos });
   }
-  return analysedPeople;
+  return analyzedPeople;
 }

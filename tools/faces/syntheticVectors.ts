@@ -1,5 +1,5 @@
 import {
-  normaliseVector,
+  normalizeVector,
   VECTOR_LENGTH,
   type FaceVector,
 } from '../../src/services/face/faceVector';
@@ -16,9 +16,9 @@ interface VectorGenerator {
 
 function calibrateValues(values: Float32Array): FaceVector {
   values[VECTOR_LENGTH - 1] = 0;
-  const vector = normaliseVector(values);
+  const vector = normalizeVector(values);
   vector[VECTOR_LENGTH - 1] = 1;
-  return normaliseVector(vector);
+  return normalizeVector(vector);
 }
 
 /** Generates vectors that are distributed like the model's output. `seed` is a positive integer. */

@@ -1,6 +1,6 @@
 import type { PixelImage } from '../../src/device/camera';
 import type { FaceImage } from '../../src/services/face/faceEngine';
-import { getBoxCentre } from '../../src/services/face/faceGeometry';
+import { getBoxCenter } from '../../src/services/face/faceGeometry';
 
 const FRAME_SIZE = 400;
 /** The frame's side and the camera's distance, in face widths: a life-size print at 40 cm. */
@@ -26,7 +26,7 @@ export function renderTiltedPicture({ image, face }: FaceImage, tilt: Tilt): Pix
   const [cosYaw, sinYaw] = computeCosineAndSine(tilt.yawDegrees);
   const [cosPitch, sinPitch] = computeCosineAndSine(tilt.pitchDegrees);
   const [cosRoll, sinRoll] = computeCosineAndSine(tilt.rollDegrees);
-  const centre = getBoxCentre(face.box);
+  const center = getBoxCenter(face.box);
   const pixels = new Uint8Array(FRAME_SIZE ** 2 * 3);
 
   for (let index = 0; index < FRAME_SIZE ** 2; index++) {
@@ -42,8 +42,8 @@ export function renderTiltedPicture({ image, face }: FaceImage, tilt: Tilt): Pix
     const pictureX = x * cosYaw + z * sinYaw;
     const pictureY = y * cosPitch + (z * cosYaw - x * sinYaw) * sinPitch;
 
-    const column = Math.round(centre.x + pictureX * face.box.width);
-    const row = Math.round(centre.y + pictureY * face.box.width);
+    const column = Math.round(center.x + pictureX * face.box.width);
+    const row = Math.round(center.y + pictureY * face.box.width);
     if (scale > 0 && column >= 0 && row >= 0 && column < image.width && row < image.height) {
       for (let channel = 0; channel < 3; channel++) {
         pixels[index * 3 + channel] = image.pixels[(row * image.width + column) * 3 + channel];

@@ -27,7 +27,7 @@ export async function readPhoto(source: string | Buffer): Promise<PixelImage> {
     .autoOrient()
     .resize(MAX_PHOTO_SIZE, MAX_PHOTO_SIZE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .toColourspace('srgb')
+    .toColorspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
   return { width: info.width, height: info.height, pixelFormat: 'RGB', pixels: data };
@@ -45,7 +45,7 @@ export async function detectPortrait(image: PixelImage): Promise<FaceImage> {
 /** The frame that the preview's camera delivers for a photo. */
 export async function readPortraitFrame(photoPath: string): Promise<FaceImage> {
   const photo = await detectPortrait(await readPhoto(photoPath));
-  return detectPortrait(renderPortrait(photo, 'centred'));
+  return detectPortrait(renderPortrait(photo, 'centered'));
 }
 
 /** Three base64 templates in three poses, from one photo or from up to three. */

@@ -1,6 +1,6 @@
 import type { PixelImage } from '../../../src/device/camera';
 import type { FaceImage } from '../../../src/services/face/faceEngine';
-import { getBoxCentre } from '../../../src/services/face/faceGeometry';
+import { getBoxCenter } from '../../../src/services/face/faceGeometry';
 import { sampleImage, type SamplingGrid } from '../../../src/services/face/imageSampling';
 import { createSquareGrid } from '../models/faceDetector';
 
@@ -11,9 +11,9 @@ const PRINT = { borderWidth: 0.1, blackLevel: 70, gain: 0.6 };
 
 /** The frame's side and the face's offset from its centre, in face widths. */
 const FRAMINGS = {
-  centred: { side: 2.1, offset: 0 },
+  centered: { side: 2.1, offset: 0 },
   far: { side: 6.2, offset: 0 },
-  offCentre: { side: 3.2, offset: 0.9 },
+  offCenter: { side: 3.2, offset: 0.9 },
   twoFaces: { side: 3.2, offset: 0.8 },
 };
 export type Framing = keyof typeof FRAMINGS;
@@ -31,9 +31,9 @@ export function renderEmptyFrame(): PixelImage {
 }
 
 export function renderWholeImage(image: PixelImage): PixelImage {
-  const centre = { x: image.width / 2, y: image.height / 2 };
+  const center = { x: image.width / 2, y: image.height / 2 };
   const side = Math.max(image.width, image.height);
-  return renderGrid(image, createSquareGrid(centre, side, FRAME_SIZE));
+  return renderGrid(image, createSquareGrid(center, side, FRAME_SIZE));
 }
 
 function duplicateLeftHalf(frame: PixelImage): PixelImage {
@@ -48,9 +48,9 @@ function duplicateLeftHalf(frame: PixelImage): PixelImage {
 /** Crops a photo as the camera would frame the person. */
 export function renderPortrait({ image, face }: FaceImage, framing: Framing): PixelImage {
   const { side, offset } = FRAMINGS[framing];
-  const faceCentre = getBoxCentre(face.box);
-  const centre = { x: faceCentre.x + offset * face.box.width, y: faceCentre.y };
-  const frame = renderGrid(image, createSquareGrid(centre, side * face.box.width, FRAME_SIZE));
+  const faceCenter = getBoxCenter(face.box);
+  const center = { x: faceCenter.x + offset * face.box.width, y: faceCenter.y };
+  const frame = renderGrid(image, createSquareGrid(center, side * face.box.width, FRAME_SIZE));
   return framing === 'twoFaces' ? duplicateLeftHalf(frame) : frame;
 }
 

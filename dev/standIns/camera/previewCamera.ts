@@ -93,7 +93,7 @@ function applyHeadTurn(frame: StandInFrame, headTurn: number): StandInFrame {
 export function createPreviewCamera(): StandInCamera<PreviewCameraControls> {
   let scene: Scene = {
     subject: { kind: 'nobody' },
-    framing: 'centred',
+    framing: 'centered',
     isDark: false,
     isPrinted: false,
   };

@@ -7,7 +7,7 @@ import {
 } from '../../../src/services/face/faceVector';
 
 export const SCRIPTED_FRAME_SIZE = 100;
-const FRAME_CENTRE = { x: 50, y: 50 };
+const FRAME_CENTER = { x: 50, y: 50 };
 const EMPTY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 
 export interface ScriptedScene {
@@ -22,7 +22,7 @@ export interface ScriptedScene {
 
 export function createScriptedFace({
   yaw = 0,
-  centre = FRAME_CENTRE,
+  center = FRAME_CENTER,
   width = 40,
   horizontalScale = 1,
 } = {}): DetectedFace {
@@ -30,13 +30,13 @@ export function createScriptedFace({
 
   function getPoint(offsetX: number, offsetY: number): Point {
     return {
-      x: centre.x + offsetX * eyeDistance * horizontalScale,
-      y: centre.y + offsetY * eyeDistance,
+      x: center.x + offsetX * eyeDistance * horizontalScale,
+      y: center.y + offsetY * eyeDistance,
     };
   }
 
   return {
-    box: { x: centre.x - width / 2, y: centre.y - width / 2, width, height: width },
+    box: { x: center.x - width / 2, y: center.y - width / 2, width, height: width },
     landmarks: {
       leftEye: getPoint(-0.5, -0.5),
       rightEye: getPoint(0.5, -0.5),
@@ -50,8 +50,8 @@ export function createScriptedFace({
 /** The frame has one colour: red is the person's number, and green is the liveness score. */
 export function createScriptedFrame(scene: ScriptedScene): CapturedFrame {
   const { personNumber, isLive = true, isDark = false, faces = [createScriptedFace()] } = scene;
-  const colour = isDark ? [0, 0, 0, 255] : [personNumber ?? 0, isLive ? 255 : 0, 255, 255];
-  const [pixel] = new Uint32Array(Uint8Array.from(colour).buffer);
+  const color = isDark ? [0, 0, 0, 255] : [personNumber ?? 0, isLive ? 255 : 0, 255, 255];
+  const [pixel] = new Uint32Array(Uint8Array.from(color).buffer);
   const pixels = new Uint8Array(new Uint32Array(SCRIPTED_FRAME_SIZE ** 2).fill(pixel).buffer);
   return {
     image: { width: SCRIPTED_FRAME_SIZE, height: SCRIPTED_FRAME_SIZE, pixelFormat: 'RGBA', pixels },

@@ -4,8 +4,8 @@ import { computeDistance } from '../../../src/services/face/faceGeometry';
 
 /** The parallax of the head and of the nose in a full turn, as Gaussians. In eye distances. */
 const RELIEF = [
-  { shift: 0.2, centreY: 0, radiusX: 0.95, radiusY: 1.6 },
-  { shift: 0.145, centreY: -0.1, radiusX: 0.4, radiusY: 0.3 },
+  { shift: 0.2, centerY: 0, radiusX: 0.95, radiusY: 1.6 },
+  { shift: 0.145, centerY: -0.1, radiusX: 0.4, radiusY: 0.3 },
 ];
 const NOSE_SHIFT = RELIEF[0].shift + RELIEF[1].shift;
 const ITERATION_COUNT = 8;
@@ -23,8 +23,8 @@ export function turnHead({ image, face }: FaceImage, turn: number): FaceImage {
     const x = (column - nose.x) / eyeDistance - turn * NOSE_SHIFT;
     const y = (row - nose.y) / eyeDistance;
     let totalShift = 0;
-    for (const { shift, centreY, radiusX, radiusY } of RELIEF) {
-      totalShift += shift * Math.exp(-((x / radiusX) ** 2) - ((y - centreY) / radiusY) ** 2);
+    for (const { shift, centerY, radiusX, radiusY } of RELIEF) {
+      totalShift += shift * Math.exp(-((x / radiusX) ** 2) - ((y - centerY) / radiusY) ** 2);
     }
     return totalShift * turn * eyeDistance;
   }

@@ -2,7 +2,7 @@ import type { DetectedFace, PixelImage, Point, Rectangle } from '../../../src/de
 import {
   computeCentroid,
   computeDistance,
-  getBoxCentre,
+  getBoxCenter,
 } from '../../../src/services/face/faceGeometry';
 import { sampleImage, type SamplingGrid } from '../../../src/services/face/imageSampling';
 import { compileModel, type LiteRtModel, type ModelFileReader } from './liteRtModel';
@@ -48,7 +48,7 @@ const ANCHORS = [...listAnchors(8, 2), ...listAnchors(16, 6)];
 
 /** A grid of `size` x `size` samples over a square of `side` pixels around `centre`. */
 export function createSquareGrid(
-  centre: Point,
+  center: Point,
   side: number,
   size: number,
   rollRadians = 0,
@@ -58,8 +58,8 @@ export function createSquareGrid(
   return {
     size,
     origin: {
-      x: centre.x - ((stepX - stepY) * size) / 2,
-      y: centre.y - ((stepX + stepY) * size) / 2,
+      x: center.x - ((stepX - stepY) * size) / 2,
+      y: center.y - ((stepX + stepY) * size) / 2,
     },
     columnStep: { x: stepX, y: stepY },
     rowStep: { x: -stepY, y: stepX },
@@ -95,8 +95,8 @@ function computeBoundingSquare(points: Point[]): Rectangle {
 function suppressOverlaps(candidates: Candidate[]): Candidate[] {
   const kept: Candidate[] = [];
   for (const candidate of candidates.toSorted((first, second) => second.logit - first.logit)) {
-    const centre = getBoxCentre(candidate.box);
-    if (kept.every(({ box }) => computeDistance(getBoxCentre(box), centre) > box.width / 2)) {
+    const center = getBoxCenter(candidate.box);
+    if (kept.every(({ box }) => computeDistance(getBoxCenter(box), center) > box.width / 2)) {
       kept.push(candidate);
     }
   }
@@ -104,8 +104,8 @@ function suppressOverlaps(candidates: Candidate[]): Candidate[] {
 }
 
 async function findCandidates(runDetection: LiteRtModel, image: PixelImage): Promise<Candidate[]> {
-  const centre = { x: image.width / 2, y: image.height / 2 };
-  const grid = createSquareGrid(centre, Math.max(image.width, image.height), DETECTION_INPUT_SIZE);
+  const center = { x: image.width / 2, y: image.height / 2 };
+  const grid = createSquareGrid(center, Math.max(image.width, image.height), DETECTION_INPUT_SIZE);
   const [regressors, logits] = await runDetection(sampleInput(image, grid, -1));
   const candidates = ANCHORS.flatMap((anchor, index) => {
     if (logits[index] < 0) {
@@ -130,7 +130,7 @@ async function fitMesh(
   { box, rollRadians }: FaceRegion,
 ): Promise<(MeshFace & FaceRegion) | null> {
   const side = box.width * MESH_BOX_SCALE;
-  const grid = createSquareGrid(getBoxCentre(box), side, MESH_INPUT_SIZE, rollRadians);
+  const grid = createSquareGrid(getBoxCenter(box), side, MESH_INPUT_SIZE, rollRadians);
   const [mesh, [faceLogit]] = await runMesh(sampleInput(image, grid, 0));
   if (faceLogit < 0) {
     return null;

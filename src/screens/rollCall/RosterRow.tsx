@@ -23,8 +23,8 @@ function CallButton({ name, phone }: { name: string; phone: string }): ReactElem
 
   function callVisitor(): void {
     // The "(0)" of "+44 (0)20" is not dialled.
-    const dialledNumber = phone.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^\p{Nd}+]/gu, '');
-    Linking.openURL(`tel:${dialledNumber}`).catch(() =>
+    const dialedNumber = phone.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^\p{Nd}+]/gu, '');
+    Linking.openURL(`tel:${dialedNumber}`).catch(() =>
       showToast(t('person.callFailed', { phone }), 'danger'),
     );
   }

@@ -24,7 +24,7 @@ const STATUS_SYMBOLS = {
   failedItems: { icon: CloudAlert, color: 'danger' },
   offline: { icon: CloudOff, color: 'warning' },
   serverError: { icon: CloudOff, color: 'warning' },
-  unauthorised: { icon: CloudAlert, color: 'danger' },
+  unauthorized: { icon: CloudAlert, color: 'danger' },
   deviceError: { icon: CloudAlert, color: 'danger' },
 } as const;
 

@@ -1,11 +1,11 @@
 import type { DetectedFace, FaceDetection, PixelImage, Rectangle } from '../../device/camera';
-import { getBoxCentre } from './faceGeometry';
+import { getBoxCenter } from './faceGeometry';
 import { createBoxGrid, sampleImage } from './imageSampling';
 
 /** Face widths as fractions of the frame's shorter side. */
 const MIN_FACE_WIDTH = 0.18;
 const MAX_FACE_WIDTH = 0.85;
-const MAX_CENTRE_OFFSET = 0.25;
+const MAX_CENTER_OFFSET = 0.25;
 /** A second face of a smaller relative width is in the background and is ignored. */
 const MIN_SECOND_FACE_RATIO = 0.6;
 const MAX_FRONTAL_YAW = 0.15;
@@ -20,7 +20,7 @@ export type FaceHint =
   | 'multipleFaces'
   | 'tooFar'
   | 'tooClose'
-  | 'offCentre'
+  | 'offCenter'
   | 'turnedAway'
   | 'holdStill'
   | 'turnToSide'
@@ -56,11 +56,11 @@ export function checkFraming(face: DetectedFace, detection: FaceDetection): Face
     return 'tooClose';
   }
   // The oval is upright, so it hides the sides of a landscape frame.
-  const centre = getBoxCentre(face.box);
-  const isCentred =
-    Math.abs(centre.x - frameWidth / 2) <= shorterSide * MAX_CENTRE_OFFSET &&
-    Math.abs(centre.y - frameHeight / 2) <= frameHeight * MAX_CENTRE_OFFSET;
-  return isCentred ? null : 'offCentre';
+  const center = getBoxCenter(face.box);
+  const isCentered =
+    Math.abs(center.x - frameWidth / 2) <= shorterSide * MAX_CENTER_OFFSET &&
+    Math.abs(center.y - frameHeight / 2) <= frameHeight * MAX_CENTER_OFFSET;
+  return isCentered ? null : 'offCenter';
 }
 
 /** Uses the 90th percentile of `region`, which depends less on skin tone than the mean does. */

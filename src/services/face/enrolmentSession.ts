@@ -53,7 +53,7 @@ export function createEnrolmentSession(options: FaceSessionOptions): FaceSession
         const { results, lastSample } = await captureSteadyFace(source, {
           sampleCount: PROBE_FRAME_COUNT,
           checkPose: yaw => checkNextPose(yaw, captures),
-          analyseSample: options.engine.embedFace,
+          analyzeSample: options.engine.embedFace,
           onGuidance: guidance => setState({ phase: 'capturing', pose, captures, ...guidance }),
         });
         if (!isOnePerson([...captures.map(capture => capture.vector), ...results])) {

@@ -1,5 +1,5 @@
 import type { FaceLandmarks, PixelImage, Point, Rectangle } from '../../device/camera';
-import { computeCentroid, getBoxCentre, subtractPoints } from './faceGeometry';
+import { computeCentroid, getBoxCenter, subtractPoints } from './faceGeometry';
 import { createBoxGrid, sampleImage, type SamplingGrid } from './imageSampling';
 
 export const EMBEDDING_CROP_SIZE = 112;
@@ -24,14 +24,14 @@ function listPoints(landmarks: FaceLandmarks): Point[] {
 export function createAlignmentGrid(landmarks: FaceLandmarks): SamplingGrid {
   const sourcePoints = listPoints(landmarks);
   const targetPoints = listPoints(ALIGNED_LANDMARKS);
-  const sourceCentre = computeCentroid(sourcePoints);
-  const targetCentre = computeCentroid(targetPoints);
+  const sourceCenter = computeCentroid(sourcePoints);
+  const targetCenter = computeCentroid(targetPoints);
   let dotSum = 0;
   let crossSum = 0;
   let sourceVariance = 0;
   sourcePoints.forEach((point, index) => {
-    const source = subtractPoints(point, sourceCentre);
-    const target = subtractPoints(targetPoints[index], targetCentre);
+    const source = subtractPoints(point, sourceCenter);
+    const target = subtractPoints(targetPoints[index], targetCenter);
     dotSum += target.x * source.x + target.y * source.y;
     crossSum += target.x * source.y - target.y * source.x;
     sourceVariance += source.x ** 2 + source.y ** 2;
@@ -40,8 +40,8 @@ export function createAlignmentGrid(landmarks: FaceLandmarks): SamplingGrid {
   const columnStep = { x: dotSum * scale, y: crossSum * scale };
   const rowStep = { x: -columnStep.y, y: columnStep.x };
   const origin = {
-    x: sourceCentre.x - targetCentre.x * columnStep.x - targetCentre.y * rowStep.x,
-    y: sourceCentre.y - targetCentre.x * columnStep.y - targetCentre.y * rowStep.y,
+    x: sourceCenter.x - targetCenter.x * columnStep.x - targetCenter.y * rowStep.x,
+    y: sourceCenter.y - targetCenter.x * columnStep.y - targetCenter.y * rowStep.y,
   };
   return { size: EMBEDDING_CROP_SIZE, origin, columnStep, rowStep };
 }
@@ -70,8 +70,8 @@ export function cropFaceSurroundings(image: PixelImage, box: Rectangle): Float32
   const maxX = image.width - 1;
   const maxY = image.height - 1;
   const side = Math.min(box.height * LIVENESS_BOX_SCALE, maxX, maxY);
-  const centre = getBoxCentre(box);
-  const x = Math.min(Math.max(centre.x - side / 2, 0), maxX - side);
-  const y = Math.min(Math.max(centre.y - side / 2, 0), maxY - side);
+  const center = getBoxCenter(box);
+  const x = Math.min(Math.max(center.x - side / 2, 0), maxX - side);
+  const y = Math.min(Math.max(center.y - side / 2, 0), maxY - side);
   return sampleImage(image, createBoxGrid({ x, y, width: side, height: side }, LIVENESS_CROP_SIZE));
 }

@@ -7,7 +7,7 @@ import {
   LIVENESS_CROP_SIZE,
   mirrorAlignedFace,
 } from './faceCrops';
-import { averageVectors, normaliseVector, type FaceVector } from './faceVector';
+import { averageVectors, normalizeVector, type FaceVector } from './faceVector';
 
 const INPUT_SIZES: Record<ModelName, number> = {
   faceEmbedding: EMBEDDING_CROP_SIZE,
@@ -54,7 +54,7 @@ export function createFaceEngine(models: ModelLoader): FaceEngine {
       const runner = await getRunner('faceEmbedding');
       const crop = cropAlignedFace(image, face.landmarks);
       const outputs = await Promise.all([runner.run(crop), runner.run(mirrorAlignedFace(crop))]);
-      return averageVectors(outputs.map(normaliseVector));
+      return averageVectors(outputs.map(normalizeVector));
     },
     async scoreLiveness({ image, face }) {
       const runner = await getRunner('faceLiveness');

@@ -19,13 +19,13 @@ function computeCrossProduct(first: Point, second: Point): number {
   return first.x * second.y - first.y * second.x;
 }
 
-export function getBoxCentre(box: Rectangle): Point {
+export function getBoxCenter(box: Rectangle): Point {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
 /** The change of position or size, whichever is larger, in widths of `previous`. */
 export function measureMovement(previous: Rectangle, current: Rectangle): number {
-  const distance = computeDistance(getBoxCentre(previous), getBoxCentre(current));
+  const distance = computeDistance(getBoxCenter(previous), getBoxCenter(current));
   return Math.max(distance, Math.abs(current.width - previous.width)) / previous.width;
 }
 

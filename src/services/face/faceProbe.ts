@@ -17,7 +17,7 @@ export interface FaceProbe {
   isLive: boolean;
 }
 
-export async function analyseFrame(engine: FaceEngine, frame: FaceImage): Promise<FrameAnalysis> {
+export async function analyzeFrame(engine: FaceEngine, frame: FaceImage): Promise<FrameAnalysis> {
   const [vector, livenessScore] = await Promise.all([
     engine.embedFace(frame),
     engine.scoreLiveness(frame),

@@ -4,7 +4,7 @@ import { findLargestFace, measureMovement } from './faceGeometry';
 /** A detector misses a few frames of a moving face. */
 const MAX_MISSING_FACE_MS = 300;
 /** A longer interval between two sightings means that the camera was interrupted. */
-const MAX_SIGHTING_INTERVAL_MS = 3000;
+const MAX_DETECTION_INTERVAL_MS = 3000;
 /** In face widths between two sightings. */
 const MAX_TRACKED_MOVEMENT = 0.5;
 
@@ -30,24 +30,24 @@ export function isSameTrack(previous: DetectedFace, current: DetectedFace): bool
 export function createFaceTracker(): FaceTracker {
   let trackId = 0;
   let lastFace: DetectedFace | null = null;
-  let lastSightingMs: number | null = null;
+  let lastDetectionMs: number | null = null;
 
   return {
     trackDetection(detection, timeMs) {
       const face = findLargestFace(detection.faces);
-      lastSightingMs ??= timeMs;
-      const maxIntervalMs = face ? MAX_SIGHTING_INTERVAL_MS : MAX_MISSING_FACE_MS;
+      lastDetectionMs ??= timeMs;
+      const maxIntervalMs = face ? MAX_DETECTION_INTERVAL_MS : MAX_MISSING_FACE_MS;
       if (
-        timeMs - lastSightingMs > maxIntervalMs ||
+        timeMs - lastDetectionMs > maxIntervalMs ||
         (face && lastFace && !isSameTrack(lastFace, face))
       ) {
         trackId += 1;
       }
       if (face) {
         lastFace = face;
-        lastSightingMs = timeMs;
+        lastDetectionMs = timeMs;
       }
-      return { detection, face, trackId, timeMs, noFaceDurationMs: timeMs - lastSightingMs };
+      return { detection, face, trackId, timeMs, noFaceDurationMs: timeMs - lastDetectionMs };
     },
   };
 }

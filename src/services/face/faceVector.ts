@@ -21,7 +21,7 @@ export function computeSimilarity(first: FaceVector, second: FaceVector): number
 }
 
 /** Throws when `values` has the wrong length, is all zero, or contains NaN or infinity. */
-export function normaliseVector(values: Float32Array): FaceVector {
+export function normalizeVector(values: Float32Array): FaceVector {
   if (values.length !== VECTOR_LENGTH) {
     throw new RangeError(`values.length must be ${VECTOR_LENGTH}, got ${values.length}`);
   }
@@ -48,7 +48,7 @@ export function averageVectors(vectors: FaceVector[]): FaceVector {
   const calibration = sum[CALIBRATION_INDEX] / vectors.length;
   sum[CALIBRATION_INDEX] = 0;
   const scale = Math.sqrt(1 - calibration ** 2);
-  const average = normaliseVector(sum).map(value => value * scale);
+  const average = normalizeVector(sum).map(value => value * scale);
   average[CALIBRATION_INDEX] = calibration;
   return average;
 }
@@ -59,5 +59,5 @@ export function encodeFaceVector(vector: FaceVector): string {
 }
 
 export function decodeFaceVector(encodedVector: string): FaceVector {
-  return normaliseVector(new Float32Array(toByteArray(encodedVector).buffer));
+  return normalizeVector(new Float32Array(toByteArray(encodedVector).buffer));
 }

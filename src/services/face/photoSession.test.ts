@@ -20,7 +20,7 @@ test('a movement restarts the steady second', async () => {
   const { showScene } = driveSession(createPhotoSession);
   await showScene(PERSON, 900);
 
-  const faces = [createScriptedFace({ centre: { x: 60, y: 50 } })];
+  const faces = [createScriptedFace({ center: { x: 60, y: 50 } })];
 
   expect(await showScene({ ...PERSON, faces })).toMatchObject({ hint: 'holdStill', progress: 0 });
 });
@@ -28,10 +28,10 @@ test('a movement restarts the steady second', async () => {
 test.each([
   ['tooFar', [{ width: 15 }]],
   ['tooClose', [{ width: 95 }]],
-  ['offCentre', [{ centre: { x: 80, y: 50 } }]],
-  ['offCentre', [{ centre: { x: 50, y: 22 } }]],
+  ['offCenter', [{ center: { x: 80, y: 50 } }]],
+  ['offCenter', [{ center: { x: 50, y: 22 } }]],
   ['turnedAway', [{ yaw: -0.25 }]],
-  ['multipleFaces', [{}, { centre: { x: 85, y: 50 }, width: 30 }]],
+  ['multipleFaces', [{}, { center: { x: 85, y: 50 }, width: 30 }]],
 ])('gives the hint %s and takes no photo for %j', async (hint, faces) => {
   const { showScene } = driveSession(createPhotoSession);
 
@@ -42,7 +42,7 @@ test.each([
 
 test('ignores a small face in the background', async () => {
   const { holdSteady } = driveSession(createPhotoSession);
-  const faces = [createScriptedFace({ centre: { x: 90, y: 20 }, width: 12 }), createScriptedFace()];
+  const faces = [createScriptedFace({ center: { x: 90, y: 20 }, width: 12 }), createScriptedFace()];
 
   expect(await holdSteady({ ...PERSON, faces })).toMatchObject({ sample: { face: faces[1] } });
 });

@@ -15,7 +15,7 @@ export function createPhotoSession(options: FaceSourceOptions): FaceSession<Phot
       const { lastSample } = await captureSteadyFace(source, {
         sampleCount: 1,
         checkPose: checkFrontalPose,
-        analyseSample: async sample => sample,
+        analyzeSample: async sample => sample,
         onGuidance: guidance => setState({ phase: 'capturing', ...guidance }),
       });
       return { phase: 'captured', sample: lastSample };

@@ -15,7 +15,11 @@ const STRANGER = { personNumber: 3 };
 const PRINT = { ...EMPLOYEE, isLive: false };
 const NOBODY = { personNumber: null };
 const TURN_YAW = 0.2;
-const FAILED_CHALLENGE = { phase: 'tryFailed', failedTryCount: 1, reason: 'challengeFailed' };
+const FAILED_CHALLENGE = {
+  phase: 'attemptFailed',
+  failedAttemptCount: 1,
+  reason: 'challengeFailed',
+};
 
 const index = buildTemplateIndex([
   { id: 'employee', templates: packTemplates(createScriptedTemplates(1)) },
@@ -44,7 +48,7 @@ async function startChallenge(storage = createMemoryStorage()) {
 describe('matching', () => {
   test('a live employee is recognised with no extra step and no snapshot', async () => {
     expect(await startRecognition().holdSteady(EMPLOYEE)).toEqual({
-      phase: 'recognised',
+      phase: 'recognized',
       employeeId: 'employee',
       score: expect.closeTo(1),
       snapshot: null,
@@ -54,16 +58,22 @@ describe('matching', () => {
   test('a stranger gets exactly three tries', async () => {
     const { holdSteady, showScene } = startRecognition();
 
-    expect(await holdSteady(STRANGER)).toMatchObject({ reason: 'noMatch', failedTryCount: 1 });
-    expect(await showScene(STRANGER, 2600)).toMatchObject({ reason: 'noMatch', failedTryCount: 2 });
-    expect(await showScene(STRANGER, 2600)).toEqual({ phase: 'triesExhausted' });
+    expect(await holdSteady(STRANGER)).toMatchObject({ reason: 'noMatch', failedAttemptCount: 1 });
+    expect(await showScene(STRANGER, 2600)).toMatchObject({
+      reason: 'noMatch',
+      failedAttemptCount: 2,
+    });
+    expect(await showScene(STRANGER, 2600)).toEqual({ phase: 'attemptsExhausted' });
   });
 
   test('a change of person during the steady second is a failed try', async () => {
     const { showScene } = startRecognition();
     await showScene(EMPLOYEE, 900);
 
-    expect(await showScene(STRANGER, 300)).toMatchObject({ phase: 'tryFailed', reason: 'noMatch' });
+    expect(await showScene(STRANGER, 300)).toMatchObject({
+      phase: 'attemptFailed',
+      reason: 'noMatch',
+    });
   });
 
   test('an employee in the background is not recognised', async () => {
@@ -71,17 +81,17 @@ describe('matching', () => {
 
     const state = await startRecognition().showScene({ ...EMPLOYEE, faces }, 5000);
 
-    expect(state).toMatchObject({ phase: 'capturing', failedTryCount: 0 });
+    expect(state).toMatchObject({ phase: 'capturing', failedAttemptCount: 0 });
   });
 
   test('an employee who walks past close to the camera is not recognised', async () => {
     const { session, showScene } = startRecognition();
 
     for (let x = 20; x <= 80; x += 2) {
-      await showScene({ ...EMPLOYEE, faces: [createScriptedFace({ centre: { x, y: 50 } })] });
+      await showScene({ ...EMPLOYEE, faces: [createScriptedFace({ center: { x, y: 50 } })] });
     }
 
-    expect(session.getState()).toMatchObject({ phase: 'capturing', failedTryCount: 0 });
+    expect(session.getState()).toMatchObject({ phase: 'capturing', failedAttemptCount: 0 });
   });
 });
 
@@ -148,12 +158,12 @@ describe('head-turn challenge', () => {
     await showScene(NOBODY);
     await showScene(turnScene(PRINT, TURN_YAW));
 
-    expect(await showScene(PRINT)).toMatchObject({ phase: 'recognised' });
+    expect(await showScene(PRINT)).toMatchObject({ phase: 'recognized' });
   });
 
   test('fails when a face appears at another position', async () => {
     const { showScene } = await startChallenge();
-    const faces = [createScriptedFace({ yaw: TURN_YAW, centre: { x: 75, y: 50 } })];
+    const faces = [createScriptedFace({ yaw: TURN_YAW, center: { x: 75, y: 50 } })];
 
     expect(await showScene({ ...PRINT, faces })).toEqual(FAILED_CHALLENGE);
   });
@@ -176,8 +186,8 @@ describe('head-turn challenge', () => {
 describe('after a passive failure', () => {
   test.each([
     ['the same employee is challenged after 9 minutes', EMPLOYEE, 9, 'challenge'],
-    ['the same employee is not challenged after 11 minutes', EMPLOYEE, 11, 'recognised'],
-    ['another employee is not challenged', COLLEAGUE, 1, 'recognised'],
+    ['the same employee is not challenged after 11 minutes', EMPLOYEE, 11, 'recognized'],
+    ['another employee is not challenged', COLLEAGUE, 1, 'recognized'],
   ])('%s', async (_title, scene, elapsedMinutes, expectedPhase) => {
     const storage = createMemoryStorage();
     await startChallenge(storage);

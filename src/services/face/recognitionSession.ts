@@ -2,7 +2,7 @@ import type { Storage } from '../../device/storage';
 import { checkFrontalPose, type Guidance } from './captureQuality';
 import { createChallengeMemory } from './challengeMemory';
 import { isSamePerson, type FaceMatch } from './faceMatcher';
-import { analyseFrame, combineFrames, PROBE_FRAME_COUNT } from './faceProbe';
+import { analyzeFrame, combineFrames, PROBE_FRAME_COUNT } from './faceProbe';
 import {
   createFaceSession,
   INITIAL_GUIDANCE,
@@ -14,7 +14,7 @@ import type { FaceVector } from './faceVector';
 import { runHeadTurnChallenge } from './headTurnChallenge';
 import { captureSteadyFace } from './steadyCapture';
 
-export const MAX_TRY_COUNT = 3;
+export const MAX_ATTEMPT_COUNT = 3;
 /** How long a failed try is shown before the next one begins. */
 const RETRY_DELAY_MS = 1500;
 
@@ -32,24 +32,24 @@ interface Recognition {
   snapshot: Uint8Array | null;
 }
 
-type TryFailureReason = 'noMatch' | 'challengeFailed';
+type AttemptFailureReason = 'noMatch' | 'challengeFailed';
 type GuidedPhase = 'capturing' | 'challenge';
 
 type RecognitionState =
-  | ({ phase: GuidedPhase; failedTryCount: number } & Guidance)
-  | { phase: 'tryFailed'; failedTryCount: number; reason: TryFailureReason }
-  | ({ phase: 'recognised' } & Recognition)
-  | { phase: 'triesExhausted' };
+  | ({ phase: GuidedPhase; failedAttemptCount: number } & Guidance)
+  | { phase: 'attemptFailed'; failedAttemptCount: number; reason: AttemptFailureReason }
+  | ({ phase: 'recognized' } & Recognition)
+  | { phase: 'attemptsExhausted' };
 
-async function runTry(
+async function runAttempt(
   source: FaceSource,
   { engine, storage, clock, isLivenessEnabled, matchEmployee }: RecognitionOptions,
   onGuidance: (phase: GuidedPhase, guidance: Guidance) => void,
-): Promise<Recognition | TryFailureReason> {
+): Promise<Recognition | AttemptFailureReason> {
   const { results, lastSample, trackId } = await captureSteadyFace(source, {
     sampleCount: PROBE_FRAME_COUNT,
     checkPose: checkFrontalPose,
-    analyseSample: sample => analyseFrame(engine, sample),
+    analyzeSample: sample => analyzeFrame(engine, sample),
     onGuidance: guidance => onGuidance('capturing', guidance),
   });
   const probe = combineFrames(results);
@@ -88,27 +88,27 @@ async function waitForRetry(source: FaceSource, retryAtMs: number): Promise<void
   }
 }
 
-/** Identifies a live employee in at most `MAX_TRY_COUNT` tries. */
+/** Identifies a live employee in at most `MAX_ATTEMPT_COUNT` tries. */
 export function createRecognitionSession(
   options: RecognitionOptions,
 ): FaceSession<RecognitionState> {
   return createFaceSession<RecognitionState>(
     options,
-    { phase: 'capturing', failedTryCount: 0, ...INITIAL_GUIDANCE },
+    { phase: 'capturing', failedAttemptCount: 0, ...INITIAL_GUIDANCE },
     async (source, setState) => {
-      let failedTryCount = 0;
+      let failedAttemptCount = 0;
       while (true) {
-        const outcome = await runTry(source, options, (phase, guidance) =>
-          setState({ phase, failedTryCount, ...guidance }),
+        const outcome = await runAttempt(source, options, (phase, guidance) =>
+          setState({ phase, failedAttemptCount, ...guidance }),
         );
         if (typeof outcome !== 'string') {
-          return { phase: 'recognised', ...outcome };
+          return { phase: 'recognized', ...outcome };
         }
-        failedTryCount += 1;
-        if (failedTryCount === MAX_TRY_COUNT) {
-          return { phase: 'triesExhausted' };
+        failedAttemptCount += 1;
+        if (failedAttemptCount === MAX_ATTEMPT_COUNT) {
+          return { phase: 'attemptsExhausted' };
         }
-        setState({ phase: 'tryFailed', failedTryCount, reason: outcome });
+        setState({ phase: 'attemptFailed', failedAttemptCount, reason: outcome });
         await waitForRetry(source, options.clock.getMonotonicMs() + RETRY_DELAY_MS);
       }
     },

@@ -14,7 +14,7 @@ interface SteadyCaptureOptions<Result> {
   sampleCount: number;
   checkPose: PoseCheck;
   /** Runs as each sample is taken, so that only the last one delays the result. */
-  analyseSample(sample: FaceSample): Promise<Result>;
+  analyzeSample(sample: FaceSample): Promise<Result>;
   onGuidance(guidance: Guidance): void;
 }
 
@@ -51,7 +51,7 @@ async function findProblem(
 /** Guides the person until one well-placed face has been steady for a second. */
 export async function captureSteadyFace<Result>(
   source: FaceSource,
-  { sampleCount, checkPose, analyseSample, onGuidance }: SteadyCaptureOptions<Result>,
+  { sampleCount, checkPose, analyzeSample, onGuidance }: SteadyCaptureOptions<Result>,
 ): Promise<SteadyCapture<Result>> {
   let period: SteadyPeriod<Result> | null = null;
   while (true) {
@@ -76,7 +76,7 @@ export async function captureSteadyFace<Result>(
     const isSampleDue = progress >= (period.results.length + 1) / sampleCount;
     const sample = isSampleDue ? await source.captureSample(face) : null;
     if (sample && !checkPose(measureYaw(sample.face.landmarks))) {
-      period.results.push(await analyseSample(sample));
+      period.results.push(await analyzeSample(sample));
       if (period.results.length === sampleCount) {
         return { results: period.results, lastSample: sample, trackId };
       }

@@ -4,7 +4,7 @@ import { comparePin } from './pinHash';
 
 const ADMIN_LOCKOUT_KEY = 'admin';
 
-export type PinRejection = { status: 'wrongPin'; remainingTryCount: number } | Locked;
+export type PinRejection = { status: 'wrongPin'; remainingAttemptCount: number } | Locked;
 
 export type AdminPinResult = { status: 'accepted' } | PinRejection;
 
@@ -32,12 +32,12 @@ async function verifyPin(
     return lock;
   }
   // Counted before the comparison, so that killing the app during it gains no try.
-  const remainingTryCount = lockouts.recordFailure(lockoutKey);
+  const remainingAttemptCount = lockouts.recordFailure(lockoutKey);
   if (await comparePin(pin, pinHash)) {
     lockouts.clearFailures(lockoutKey);
     return null;
   }
-  return lockouts.getLock(lockoutKey) ?? { status: 'wrongPin', remainingTryCount };
+  return lockouts.getLock(lockoutKey) ?? { status: 'wrongPin', remainingAttemptCount };
 }
 
 export function getAdminPinLock({ pinLockouts }: KioskContext): Locked | null {

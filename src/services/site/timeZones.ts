@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-const PLACE_ZONE_PATTERN =
+const GEOGRAPHIC_ZONE_PATTERN =
   /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/|^UTC$/;
 
 export function isKnownTimeZone(timeZone: string): boolean {
@@ -9,8 +9,10 @@ export function isKnownTimeZone(timeZone: string): boolean {
 
 /** `firstZone` and then the zones that are named after a place. */
 export function listTimeZones(firstZone: string): string[] {
-  const placeZones = moment.tz.names().filter(name => PLACE_ZONE_PATTERN.test(name));
-  return isKnownTimeZone(firstZone) ? [...new Set([firstZone, ...placeZones])] : placeZones;
+  const geographicZones = moment.tz.names().filter(name => GEOGRAPHIC_ZONE_PATTERN.test(name));
+  return isKnownTimeZone(firstZone)
+    ? [...new Set([firstZone, ...geographicZones])]
+    : geographicZones;
 }
 
 /** "America/New_York" becomes "New York, America". */

@@ -1,7 +1,7 @@
 import type { ApiError } from '../api/apiError';
 import type { TerminalState } from './terminalState';
 
-type SyncFault = 'offline' | 'unauthorised' | 'serverError' | 'deviceError';
+type SyncFault = 'offline' | 'unauthorized' | 'serverError' | 'deviceError';
 
 type SyncStatus = 'synced' | 'syncing' | 'failedItems' | SyncFault;
 
@@ -9,7 +9,7 @@ function classifySyncError({ status, code }: ApiError): SyncFault {
   if (status === null) {
     return code === 'noConnection' ? 'offline' : 'deviceError';
   }
-  return status === 401 ? 'unauthorised' : 'serverError';
+  return status === 401 ? 'unauthorized' : 'serverError';
 }
 
 /** The one status that the admin most needs to know about. */

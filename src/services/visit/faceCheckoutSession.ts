@@ -30,7 +30,7 @@ export function createFaceCheckoutSession(
       const { results } = await captureSteadyFace(source, {
         sampleCount: PROBE_FRAME_COUNT,
         checkPose: checkFrontalPose,
-        analyseSample: options.engine.embedFace,
+        analyzeSample: options.engine.embedFace,
         onGuidance: guidance => setState({ phase: 'capturing', ...guidance }),
       });
       const visit = options.findVisit(averageVectors(results));

@@ -61,12 +61,12 @@ export function ChartDateLabels({ days }: { days: DayTotal[] }): ReactElement {
   const styles = useStyles();
   const formatDate = useDateFormat();
   const isWeek = days.length <= WEEK_DAY_COUNT;
-  const labelledDays = isWeek
+  const labeledDays = isWeek
     ? days
     : [0, Math.floor(days.length / 2), days.length - 1].map(index => days[index]);
   return (
     <View aria-hidden style={styles.labels}>
-      {labelledDays.map(({ date }) => (
+      {labeledDays.map(({ date }) => (
         <Text
           key={date}
           variant="caption"

@@ -13,7 +13,7 @@ import { MODEL_ID } from '../../../services/face/faceVector';
 const EMPLOYEE = 1;
 const STRANGER = 2;
 const MATCH_MS = 1500;
-const THREE_TRIES_MS = 9000;
+const THREE_ATTEMPTS_MS = 9000;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-01-12T11:57:00Z') });
@@ -112,7 +112,7 @@ describe('after three failed tries', () => {
     const { camera } = await renderEnrolledKiosk();
     camera.showPerson(STRANGER);
 
-    await runFaceClock(THREE_TRIES_MS);
+    await runFaceClock(THREE_ATTEMPTS_MS);
     await pressButton('Use my PIN');
 
     expect(screen.getByText('Enter your employee number')).toBeOnTheScreen();
@@ -122,7 +122,7 @@ describe('after three failed tries', () => {
     const { camera } = await renderEnrolledKiosk([], { pinFallback: false });
     camera.showPerson(STRANGER);
 
-    await runFaceClock(THREE_TRIES_MS);
+    await runFaceClock(THREE_ATTEMPTS_MS);
 
     expect(screen.getByText(/Please see your administrator/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Use my PIN' })).toBeNull();

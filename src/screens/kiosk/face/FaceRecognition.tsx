@@ -15,7 +15,10 @@ import { useRecordPunch } from '../../../hooks/kiosk/useRecordPunch';
 import { useReturnHome } from '../../../hooks/kiosk/useReturnHome';
 import { useKioskSite } from '../../../hooks/terminal/useTerminalState';
 import { useServices } from '../../../hooks/useServices';
-import { createRecognitionSession, MAX_TRY_COUNT } from '../../../services/face/recognitionSession';
+import {
+  createRecognitionSession,
+  MAX_ATTEMPT_COUNT,
+} from '../../../services/face/recognitionSession';
 import type { PinClockParams } from '../pin/PinClockScreen';
 
 interface FaceRecognitionProps {
@@ -45,7 +48,7 @@ export function FaceRecognition({
 
   const handlePhaseChange = useEffectEvent(() => {
     onPhaseChange();
-    if (state.phase === 'recognised') {
+    if (state.phase === 'recognized') {
       const { employeeId, score, snapshot } = state;
       recordPunch({ employeeId, method: 'face', score, snapshot });
     } else if (state.phase === 'error') {
@@ -62,14 +65,16 @@ export function FaceRecognition({
       case 'capturing':
       case 'challenge':
         return { hint: state.hint, progress: state.progress };
-      case 'tryFailed':
+      case 'attemptFailed':
         return {
           hint: 'holdStill',
           progress: 1,
           ringColor: 'warningFill',
           instruction: {
             title: t(`face.${state.reason}`),
-            message: t('face.remainingTries', { count: MAX_TRY_COUNT - state.failedTryCount }),
+            message: t('face.remainingAttempts', {
+              count: MAX_ATTEMPT_COUNT - state.failedAttemptCount,
+            }),
           },
         };
       default:
@@ -77,7 +82,7 @@ export function FaceRecognition({
     }
   }
 
-  if (state.phase === 'triesExhausted') {
+  if (state.phase === 'attemptsExhausted') {
     return (
       <KioskMessage
         icon={ScanFace}

@@ -11,7 +11,7 @@ beforeEach(() => {
 
 async function lockAdminPrompt() {
   openAdminPrompt();
-  for (let tryIndex = 0; tryIndex < 5; tryIndex += 1) {
+  for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
     pressDigits('000000');
     await screen.findByLabelText('0 digits entered');
   }

@@ -14,5 +14,5 @@ export function usePinRejectionText(
   }
   return rejection.status === 'locked'
     ? getLockText(rejection)
-    : t(`${prompt}.wrongPin`, { count: rejection.remainingTryCount });
+    : t(`${prompt}.wrongPin`, { count: rejection.remainingAttemptCount });
 }

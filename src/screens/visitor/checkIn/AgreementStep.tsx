@@ -29,13 +29,13 @@ export function AgreementStep({
   const { t } = useTranslation('visitor');
   const { isTablet, gutter } = useLayoutSize();
   const { organisationName, agreementText, agreementVersion } = useKioskSite();
-  const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
+  const [hasAttemptedSubmit, setHasAttemptedSubmit] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const isAccepted = acceptedVersion === agreementVersion;
   const padding = isTablet ? 24 : 16;
 
   function submitAgreement(): void {
-    setHasTriedSubmit(true);
+    setHasAttemptedSubmit(true);
     if (isAccepted) {
       onSubmit(agreementVersion);
     }
@@ -66,7 +66,7 @@ export function AgreementStep({
         size="kiosk"
         label={t('agreement.accept')}
         value={isAccepted}
-        error={hasTriedSubmit && !isAccepted ? t('validation.agreement') : undefined}
+        error={hasAttemptedSubmit && !isAccepted ? t('validation.agreement') : undefined}
         onChange={isChecked => onAcceptedVersionChange(isChecked ? agreementVersion : null)}
       />
       <StepButton
