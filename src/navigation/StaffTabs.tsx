@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useIsAdmin } from '../hooks/useSession';
+import { AttendanceScreen } from '../screens/attendance/AttendanceScreen';
+import { DeskScreen } from '../screens/desk/today/DeskScreen';
+import { PeopleScreen } from '../screens/people/list/PeopleScreen';
 import { RollCallAlertFrame } from '../screens/rollCall/RollCallAlertFrame';
-import { attendanceTabScreen } from './routes/attendanceRoutes';
-import { deskTabScreen } from './routes/deskRoutes';
-import { peopleTabScreen } from './routes/peopleRoutes';
-import { settingsTabScreen } from './routes/settingsRoutes';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SiteScope } from './SiteScope';
 import { TabBar } from './TabBar';
 
@@ -15,9 +15,9 @@ export const StaffTabs = createBottomTabNavigator({
   screenLayout: ({ children }) => <SiteScope>{children}</SiteScope>,
   screenOptions: { headerShown: false },
   screens: {
-    People: { screen: peopleTabScreen, if: useIsAdmin },
-    Attendance: { screen: attendanceTabScreen, if: useIsAdmin },
-    Visitors: deskTabScreen,
-    Settings: settingsTabScreen,
+    People: { screen: PeopleScreen, if: useIsAdmin },
+    Attendance: { screen: AttendanceScreen, if: useIsAdmin },
+    Visitors: DeskScreen,
+    Settings: SettingsScreen,
   },
 });

@@ -16,6 +16,10 @@ export function setOnline(page: Page, isOnline: boolean) {
   return page.evaluate(value => window.preview.setOnline(value), isOnline);
 }
 
+export function setClockOffset(page: Page, offsetMs: number) {
+  return page.evaluate(value => window.preview.setClockOffset(value), offsetMs);
+}
+
 /** Confirms YYYY-MM-DD or HH:mm in the open date or time picker. */
 export async function pickDateTime(page: Page, value: string) {
   await page.getByLabel('System picker').fill(value);

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { runQuery } from '../../dev/stack/database';
 import { STORE_IDS } from '../../src/services/terminal/terminalStores';
 import { HOUR_MS } from '../../src/services/time/durations';
-import { setOnline, showPortrait } from '../browser/deviceControls';
+import { setClockOffset, setOnline, showPortrait } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
 import { pressButton, signIn, waitForHeading } from '../browser/interactions';
 import { waitForSyncedKiosk } from '../browser/kioskInteractions';
@@ -43,7 +43,7 @@ async function disconnectKiosk(page: Page) {
 }
 
 async function restartWithClockOffset(page: Page, offsetMs: number) {
-  await page.evaluate(value => window.preview.setClockOffset(value), offsetMs);
+  await setClockOffset(page, offsetMs);
   await page.reload();
 }
 

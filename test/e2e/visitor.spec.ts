@@ -7,7 +7,7 @@ import type { VisitPage } from '../../src/redux/api/generatedApi';
 import { HOUR_MS } from '../../src/services/time/durations';
 import { test as deskTest } from '../browser/deskFixtures';
 import { enterPassport, sendInvitation } from '../browser/deskInteractions';
-import { setOnline, showImage } from '../browser/deviceControls';
+import { setClockOffset, setOnline, showImage } from '../browser/deviceControls';
 import { getHeading, pressButton, waitForHeading } from '../browser/interactions';
 import { setHeadMotion, waitForSyncedKiosk } from '../browser/kioskInteractions';
 import { readAttachment, waitForEmail } from '../browser/mailbox';
@@ -198,7 +198,7 @@ test('an invited visitor checks in with the e-mailed QR code, and ends in the lo
 }) => {
   const address = createUniqueEmail('nia');
   // The form proposes the next full hour, which is on another day after 23:00.
-  await desk.evaluate(() => window.preview.setClockOffset(-HOUR_MS));
+  await setClockOffset(desk, -HOUR_MS);
   await sendInvitation(desk, 'Nia Mensah', address);
   await desk.evaluate(() => window.preview.setClockOffset(0));
   const qrCodeImage = await readAttachment(await waitForEmail(address), 'image/png');

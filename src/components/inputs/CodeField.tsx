@@ -9,7 +9,7 @@ import { FONTS, MAX_FONT_SCALE, RADII, TOUCH_TARGET } from '../../themes/tokens'
 import { useControlFill } from '../layout/controlFill';
 import { Field } from './Field';
 import type { FieldProps } from './Field';
-import { PRIVATE_INPUT_PROPS } from './privateInputProps';
+import { PRIVATE_INPUT_PROPS } from './fieldProps';
 
 interface CodeFieldProps extends FieldProps {
   length: number;

@@ -14,7 +14,7 @@ import { Icon } from '../display/Icon';
 import type { IconSource } from '../display/Icon';
 import { Field } from './Field';
 import type { FieldProps } from './Field';
-import { PRIVATE_INPUT_PROPS } from './privateInputProps';
+import { PRIVATE_INPUT_PROPS } from './fieldProps';
 import { useFieldBoxStyle } from './useFieldBoxStyle';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {

@@ -1,10 +1,7 @@
 import { InvitationScreen } from '../../screens/desk/invitation/InvitationScreen';
 import { InviteVisitorScreen } from '../../screens/desk/invitation/InviteVisitorScreen';
 import { VisitorLogScreen } from '../../screens/desk/log/VisitorLogScreen';
-import { DeskScreen } from '../../screens/desk/today/DeskScreen';
 import { VisitScreen } from '../../screens/desk/visit/VisitScreen';
-
-export const deskTabScreen = DeskScreen;
 
 export const deskRoutes = {
   Visit: VisitScreen,

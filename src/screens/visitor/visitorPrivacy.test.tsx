@@ -10,7 +10,7 @@ import {
   renderVisitorMenu,
   toggleCheckbox,
 } from '../../../test/app/visitorScreens';
-import { PRIVATE_INPUT_PROPS } from '../../components/inputs/privateInputProps';
+import { PRIVATE_INPUT_PROPS } from '../../components/inputs/fieldProps';
 
 async function startTyping() {
   await renderVisitorMenu();
