@@ -48,7 +48,7 @@ function createHistory(
   timeZone: string,
 ): TerminalPunch[] {
   const punches: TerminalPunch[] = [];
-  // The enrolled employee has no punch today, so the first try at the kiosk clocks in.
+  // The enrolled employee has no punch today, so the first attempt at the kiosk clocks in.
   const lastDayOffset = employee.name === ENROLLED_NAME ? -1 : 0;
   for (let dayOffset = -HISTORY_DAY_COUNT; dayOffset <= lastDayOffset; dayOffset += 1) {
     const day = moment.tz(timeZone).startOf('day').add(dayOffset, 'days');

@@ -200,7 +200,7 @@ test('an invited visitor checks in with the e-mailed QR code, and ends in the lo
   // The form proposes the next full hour, which is on another day after 23:00.
   await setClockOffset(desk, -HOUR_MS);
   await sendInvitation(desk, 'Nia Mensah', address);
-  await desk.evaluate(() => window.preview.setClockOffset(0));
+  await setClockOffset(desk, 0);
   const qrCodeImage = await readAttachment(await waitForEmail(address), 'image/png');
 
   await openVisitorAction(kiosk, 'I have an invitation');

@@ -27,7 +27,7 @@ test('the seed determines who is enrolled', () => {
   expect(listNames('1')).not.toEqual(listNames('2'));
 });
 
-test('counts each outcome, and a photo without a face as a failed try', () => {
+test('counts each outcome, and a photo without a face as a failed attempt', () => {
   const [first, second, stranger] = [1, 2, 3].map(createScriptedVector);
   const employees = [
     { name: 'first', templates: [first], probes: [first, first, null, second] },

@@ -9,7 +9,7 @@ import type { Person } from './photoAnalysis';
 export const DEFAULT_THRESHOLD = 0.8;
 const MAX_ENROLLED_FRACTION = 0.8;
 
-/** The vector of a try, or null when no face was detected. */
+/** The vector of an attempt, or null when no face was detected. */
 export type Probe = FaceVector | null;
 
 export interface Split {
@@ -17,7 +17,7 @@ export interface Split {
   strangerProbes: Probe[];
 }
 
-/** A rate is a fraction of the tries, or null when there were none. */
+/** A rate is a fraction of the attempts, or null when there were none. */
 export interface Accuracy {
   threshold: number;
   firstAttemptAcceptRate: number | null;
@@ -37,7 +37,7 @@ export function shuffleItems<Item>(items: Item[], seed: string): Item[] {
 }
 
 /**
- * Enrols up to `maxEnrolledCount` people, preferring those with photos left over for tries, and
+ * Enrols up to `maxEnrolledCount` people, preferring those with photos left over for attempts, and
  * keeps at least a fifth as strangers. Fewer than three templates are used only when nobody has
  * four photos.
  */

@@ -35,7 +35,7 @@ async function readClips(directory: string, cacheDirectory?: string): Promise<Cl
   return Object.values(clips).sort((first, second) => first.dateNumber - second.dateNumber);
 }
 
-/** Divides a clip into tries of consecutive frames. A try without a probe is null. */
+/** Divides a clip into attempts of consecutive frames. An attempt without a probe is null. */
 function listAttempts({ frames }: Clip, frameCount: number): (FaceProbe | null)[] {
   return Array.from({ length: Math.floor(frames.length / frameCount) }, (_, index) => {
     const attemptFrames = frames.slice(index * frameCount, (index + 1) * frameCount);

@@ -55,7 +55,7 @@ describe('matching', () => {
     });
   });
 
-  test('a stranger gets exactly three tries', async () => {
+  test('a stranger gets exactly three attempts', async () => {
     const { holdSteady, showScene } = startRecognition();
 
     expect(await holdSteady(STRANGER)).toMatchObject({ reason: 'noMatch', failedAttemptCount: 1 });
@@ -66,7 +66,7 @@ describe('matching', () => {
     expect(await showScene(STRANGER, 2600)).toEqual({ phase: 'attemptsExhausted' });
   });
 
-  test('a change of person during the steady second is a failed try', async () => {
+  test('a change of person during the steady second is a failed attempt', async () => {
     const { showScene } = startRecognition();
     await showScene(EMPLOYEE, 900);
 
@@ -127,13 +127,13 @@ describe('head-turn challenge', () => {
     });
   });
 
-  test('a face that does not turn is a failed try', async () => {
+  test('a face that does not turn is a failed attempt', async () => {
     const { showScene } = await startChallenge();
 
     expect(await showScene(PRINT, 6100)).toEqual(FAILED_CHALLENGE);
   });
 
-  test('a print that swings from one side to the other is a failed try', async () => {
+  test('a print that swings from one side to the other is a failed attempt', async () => {
     // The landmarks that the detector reports for a print at 50 degrees.
     const [leftScene, rightScene] = [-0.07, 0.07].map(yaw => ({
       ...PRINT,

@@ -15,7 +15,7 @@ import { runHeadTurnChallenge } from './headTurnChallenge';
 import { captureSteadyFace } from './steadyCapture';
 
 export const MAX_ATTEMPT_COUNT = 3;
-/** How long a failed try is shown before the next one begins. */
+/** How long a failed attempt is shown before the next one begins. */
 const RETRY_DELAY_MS = 1500;
 
 interface RecognitionOptions extends FaceSessionOptions {
@@ -88,7 +88,7 @@ async function waitForRetry(source: FaceSource, retryAtMs: number): Promise<void
   }
 }
 
-/** Identifies a live employee in at most `MAX_ATTEMPT_COUNT` tries. */
+/** Identifies a live employee in at most `MAX_ATTEMPT_COUNT` attempts. */
 export function createRecognitionSession(
   options: RecognitionOptions,
 ): FaceSession<RecognitionState> {

@@ -13,7 +13,7 @@ export interface Locked {
 export interface Lockouts {
   /** Null when the key is not locked. */
   getLock(key: string): Locked | null;
-  /** Returns the number of tries left. */
+  /** Returns the number of attempts left. */
   recordFailure(key: string): number;
   clearFailures(key: string): void;
   /** Stores the time left, from which the countdown resumes after a restart. */

@@ -49,7 +49,7 @@ describe('employee PIN', () => {
     expect(unknownResults).toEqual(wrongResults);
   });
 
-  test('five wrong tries lock the number for 5 minutes', async () => {
+  test('five wrong attempts lock the number for 5 minutes', async () => {
     const { service } = await startTerminal();
     await repeatAttempt(5, () => service.verifyEmployeePin({ ...ENTRY, pin: '0000' }));
 

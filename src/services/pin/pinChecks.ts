@@ -31,7 +31,7 @@ async function verifyPin(
   if (lock) {
     return lock;
   }
-  // Counted before the comparison, so that killing the app during it gains no try.
+  // Counted before the comparison, so that killing the app during it gains no attempt.
   const remainingAttemptCount = lockouts.recordFailure(lockoutKey);
   if (await comparePin(pin, pinHash)) {
     lockouts.clearFailures(lockoutKey);

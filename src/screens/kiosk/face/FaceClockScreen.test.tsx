@@ -107,7 +107,7 @@ describe('a recognised employee', () => {
   });
 });
 
-describe('after three failed tries', () => {
+describe('after three failed attempts', () => {
   test('PIN entry is offered', async () => {
     const { camera } = await renderEnrolledKiosk();
     camera.showPerson(STRANGER);

@@ -34,7 +34,7 @@ test('the admin PIN opens the terminal menu', async () => {
   expect(await screen.findByRole('button', { name: 'Sync now' })).toBeOnTheScreen();
 });
 
-test('five wrong tries lock the prompt, also after a restart', async () => {
+test('five wrong attempts lock the prompt, also after a restart', async () => {
   const { restartApp } = await renderKiosk();
   await lockAdminPrompt();
 

@@ -98,7 +98,7 @@ test.each([
   expect(screen.getByRole('alert')).toHaveTextContent('Wrong number or PIN. 4 tries left.');
 });
 
-test('after five wrong tries, the right PIN is refused too', async () => {
+test('after five wrong attempts, the right PIN is refused too', async () => {
   await renderKiosk();
   await openPinClock();
   await submitDigits('0042');
