@@ -1,16 +1,18 @@
-import logging
+import json
 import time
+from contextlib import suppress
+from threading import Thread
 from typing import Any, NamedTuple
 
-import socketio
+import websocket
 from redis import Redis
 
 from app.core.event_publisher import get_event_channel
 from app.core.settings import Settings
-from harness.processes import wait_until
+from harness.processes import LOOPBACK_HOST, wait_until
 
-# After a normal disconnect, the client's writer thread can log a timeout as an error.
-logging.getLogger("engineio.client").setLevel(logging.CRITICAL)
+# The packet prefixes of Engine.IO 4 and Socket.IO 5.
+PING, PONG, CONNECT, DISCONNECT, EVENT = "2", "3", "40", "41", "42"
 
 
 class ReceivedEvent(NamedTuple):
@@ -20,22 +22,26 @@ class ReceivedEvent(NamedTuple):
 
 
 class SocketClient:
-    """Connects as the app does, and records the refusal or every event."""
+    """Connects as the app does, and records the refusal or every event.
+
+    python-socketio's client starts a thread for each message, which reorders events and makes
+    the load generator slower than the server.
+    """
 
     def __init__(self, server_url: str, auth: object) -> None:
         self.events: list[ReceivedEvent] = []
-        self.refusal_code: str | None = None
-        self._was_accepted = False
-        self._client = socketio.Client(reconnection=False, handle_sigint=False, request_timeout=30)
-        self._client.on("*", self._record_event)
-        self._client.on("connect", self._record_acceptance)
-        self._client.on("connect_error", self._record_refusal)
-        self._client.connect(server_url, auth=auth, transports=["websocket"], wait=False)
-        wait_until(lambda: self._was_accepted or self.refusal_code)
-
-    @property
-    def is_connected(self) -> bool:
-        return bool(self._client.namespaces)
+        self._connection = websocket.create_connection(
+            f"{server_url.replace('http', 'ws', 1)}/socket.io/?EIO=4&transport=websocket",
+            timeout=60,
+            http_no_proxy=[LOOPBACK_HOST],
+            skip_utf8_validation=True,
+        )
+        self._connection.recv()
+        self._connection.send(CONNECT + json.dumps(auth))
+        reply = str(self._connection.recv())
+        self.is_connected = reply.startswith(CONNECT)
+        self.refusal_code: str | None = json.loads(reply[len(CONNECT) :]).get("message")
+        Thread(target=self._read_packets, daemon=True).start()
 
     @property
     def event_names(self) -> list[str]:
@@ -48,16 +54,19 @@ class SocketClient:
         }
 
     def close(self) -> None:
-        self._client.eio.disconnect(abort=True)
+        with suppress(OSError):
+            self._connection.abort()
 
-    def _record_event(self, name: str, payload: dict[str, Any]) -> None:
-        self.events.append(ReceivedEvent(name, payload, time.perf_counter()))
-
-    def _record_acceptance(self) -> None:
-        self._was_accepted = True
-
-    def _record_refusal(self, refusal: dict[str, str]) -> None:
-        self.refusal_code = refusal["message"]
+    def _read_packets(self) -> None:
+        with suppress(websocket.WebSocketException, OSError):
+            while (packet := str(self._connection.recv())) not in ("", DISCONNECT):
+                if packet == PING:
+                    self._connection.send(PONG)
+                elif packet.startswith(EVENT):
+                    name, payload = json.loads(packet.removeprefix(EVENT))
+                    self.events.append(ReceivedEvent(name, payload, time.perf_counter()))
+        self.is_connected = False
+        self._connection.shutdown()
 
 
 def wait_for_subscribers(settings: Settings, process_count: int) -> None:

@@ -3,7 +3,8 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, select, tuple_
+from sqlalchemy import ColumnCollection, Select, select, tuple_
+from sqlalchemy.orm import class_mapper
 from sqlmodel import Session, col
 
 from app.core.errors import NotFoundError
@@ -47,21 +48,32 @@ def get_punch_employee(session: Session, admin: AppUser, employee_id: UUID) -> E
 
 
 def read_punch_page(session: Session, period: Period, cursor: str | None) -> PunchPage:
-    punch = select_paired_punches(period).c
-    statement = (
-        select(
-            *punch["id", "terminal_id", "kind", "method", "score", "at", "listed_at"],
-            *punch["photo_key", "edited_by", "note", "flag"],
-            *EMPLOYEE_REFERENCE_COLUMNS,
+    sort_key = decode_cursor(cursor, SORT_KEY_ADAPTER) if cursor else None
+
+    def restrict_to_page(
+        statement: Select[*tuple[Any, ...]], punch: ColumnCollection[str, Any]
+    ) -> Select[*tuple[Any, ...]]:
+        if sort_key:
+            statement = statement.where(tuple_(punch.listed_at, punch.id) > sort_key)
+        return (
+            statement.where(build_period_filter(period, punch.listed_at))
+            .order_by(punch.listed_at, punch.id)
+            .limit(PUNCH_PAGE_SIZE + 1)
         )
-        .where(col(Employee.id) == punch.employee_id, build_period_filter(period, punch.listed_at))
-        .order_by(punch.listed_at, punch.id)
-        .limit(PUNCH_PAGE_SIZE + 1)
+
+    # Pairing dominates the cost, so it is limited to the employees who appear on the page.
+    stored = class_mapper(Punch).local_table.c
+    site_punches = select(stored.employee_id).where(
+        stored.site_id == period.site.id, stored.voided_at.is_(None)
     )
-    if cursor is not None:
-        sort_key = decode_cursor(cursor, SORT_KEY_ADAPTER)
-        statement = statement.where(tuple_(punch.listed_at, punch.id) > sort_key)
-    result = session.connection().execute(statement)
+    employee_ids = restrict_to_page(site_punches, stored).correlate(None)
+    punch = select_paired_punches(period, stored.employee_id.in_(employee_ids)).c
+    statement = select(
+        *punch["id", "terminal_id", "kind", "method", "score", "at", "listed_at"],
+        *punch["photo_key", "edited_by", "note", "flag"],
+        *EMPLOYEE_REFERENCE_COLUMNS,
+    ).where(col(Employee.id) == punch.employee_id)
+    result = session.connection().execute(restrict_to_page(statement, punch))
     names = list(result.keys())
     rows, next_cursor = split_page(
         result.all(), PUNCH_PAGE_SIZE, lambda row: (row.listed_at, row.id)
