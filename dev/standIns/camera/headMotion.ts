@@ -1,6 +1,5 @@
 /** `lookAround` turns to each side in turn, which completes an enrolment and a challenge. */
-const HEAD_MOTIONS = ['lookAround', 'still', 'left', 'right'] as const;
-export type HeadMotion = (typeof HEAD_MOTIONS)[number];
+export type HeadMotion = 'lookAround' | 'still' | 'left' | 'right';
 
 /** Each pose is held for longer than the steady second, at 10 frames a second. */
 function listGlanceTurns(direction: number): number[] {
