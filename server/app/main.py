@@ -1,6 +1,7 @@
 import asyncio
 import gc
 import logging
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, closing
 
@@ -71,6 +72,8 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
         await asyncio.to_thread(log_setup_code, runtime)
         # Otherwise each full collection rescans every imported module, a pause of about 100 ms.
         gc.freeze()
+        # A request reacquires the GIL dozens of times, and by default each can wait 5 ms.
+        sys.setswitchinterval(0.0005)
         async with app.state.socket_server.run_background_tasks():
             yield
 

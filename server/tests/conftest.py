@@ -9,6 +9,7 @@ from app.core.runtime import Runtime
 from app.main import create_http_api
 from harness.databases import create_temporary_database, migrate_database
 from harness.processes import create_settings
+from harness.site_driver import build_auth_headers
 from tests.doubles import FakeClock, RecordedEvent
 from tests.factories import Factory
 
@@ -78,7 +79,7 @@ def create_client(http_api, runtime, factory):
     http_api.state.runtime = runtime
 
     def create_caller_client(caller=None):
-        headers = {"Authorization": f"Bearer {factory.create_token(caller)}"} if caller else {}
+        headers = build_auth_headers(factory.create_token(caller)) if caller else {}
         return TestClient(http_api, headers=headers)
 
     return create_caller_client

@@ -3,7 +3,7 @@ from uuid import UUID
 
 import jwt
 
-from app.core.errors import UnauthorisedError
+from app.core.errors import UnauthorizedError
 from app.core.settings import Settings
 
 ALGORITHM = "HS256"
@@ -33,9 +33,9 @@ def verify_access_token(settings: Settings, token: str, now: datetime) -> UUID:
             options={"require": ["sid", "exp"], "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
-        raise UnauthorisedError("invalidToken", "The access token is not valid") from error
+        raise UnauthorizedError("invalidToken", "The access token is not valid") from error
     if claims["exp"] <= now.timestamp():
-        raise UnauthorisedError("tokenExpired", "The access token has expired")
+        raise UnauthorizedError("tokenExpired", "The access token has expired")
     return UUID(claims["sid"])
 
 

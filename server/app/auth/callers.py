@@ -4,7 +4,7 @@ from sqlmodel import Session, col, select
 
 from app.auth.access_tokens import is_access_token, verify_access_token
 from app.auth.models import LoginSession
-from app.core.errors import UnauthorisedError
+from app.core.errors import UnauthorizedError
 from app.core.security import hash_token
 from app.core.settings import Settings
 from app.terminals.models import Terminal
@@ -24,7 +24,7 @@ def authenticate_caller(session: Session, settings: Settings, token: str, now: d
         .where(LoginSession.id == login_session_id, col(AppUser.removed_at).is_(None))
     ).first()
     if user is None:
-        raise UnauthorisedError("invalidToken", "The session of the access token has ended")
+        raise UnauthorizedError("invalidToken", "The session of the access token has ended")
     return user
 
 
@@ -32,7 +32,7 @@ def _authenticate_terminal(session: Session, token: str) -> Terminal:
     statement = select(Terminal).where(Terminal.token_hash == hash_token(token))
     terminal = session.exec(statement).first()
     if terminal is None:
-        raise UnauthorisedError("invalidToken", "The bearer token is not valid")
+        raise UnauthorizedError("invalidToken", "The bearer token is not valid")
     if terminal.revoked_at is not None:
-        raise UnauthorisedError("terminalRevoked", f"Terminal {terminal.id} has been revoked")
+        raise UnauthorizedError("terminalRevoked", f"Terminal {terminal.id} has been revoked")
     return terminal

@@ -5,7 +5,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from app.auth.callers import Caller, authenticate_caller
 from app.core.dependencies import CurrentRuntime, DatabaseSession, limit_concurrency
-from app.core.errors import ForbiddenError, UnauthorisedError
+from app.core.errors import ForbiddenError, UnauthorizedError
 from app.terminals.models import Terminal
 from app.users.models import AppUser, UserRole
 
@@ -19,7 +19,7 @@ async def get_bearer_token(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
 ) -> str:
     if credentials is None:
-        raise UnauthorisedError("invalidToken", "The Authorization header has no bearer token")
+        raise UnauthorizedError("invalidToken", "The Authorization header has no bearer token")
     return credentials.credentials
 
 

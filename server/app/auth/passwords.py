@@ -14,14 +14,14 @@ password_context = CryptContext(schemes=["bcrypt_sha256"])
 
 
 def hash_password(password: str) -> str:
-    return password_context.hash(_normalise_password(password))
+    return password_context.hash(_normalize_password(password))
 
 
 def verify_password(password: str, password_hash: str | None) -> bool:
     """Without a hash, passlib does the same work, so timing does not reveal an account."""
-    return password_context.verify(_normalise_password(password), password_hash)
+    return password_context.verify(_normalize_password(password), password_hash)
 
 
-def _normalise_password(password: str) -> str:
+def _normalize_password(password: str) -> str:
     # Keyboards differ in whether they compose accented letters.
     return unicodedata.normalize("NFKC", password)

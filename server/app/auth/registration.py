@@ -2,13 +2,15 @@ import secrets
 import textwrap
 from datetime import datetime
 
-from sqlmodel import Session, func, select
+from sqlmodel import Session, select
 
 from app.audit.models import AuditAction
-from app.auth.schemas import RegistrationRequest, RegistrationStatus, normalise_code
+from app.auth.schemas import RegistrationRequest, RegistrationStatus
+from app.core.codes import normalize_code
 from app.core.errors import ForbiddenError
 from app.core.security import compute_keyed_hash
 from app.core.settings import Settings
+from app.core.sql import acquire_advisory_lock
 from app.sites.models import Organisation
 from app.users.models import AppUser, UserRole
 from app.users.service import insert_user, record_user_action
@@ -34,7 +36,7 @@ def register_admin(
 ) -> AppUser:
     """Create an organisation and its first admin."""
     if not settings.allow_registration:
-        _authorise_first_account(session, settings, request.setup_code or "")
+        _authorize_first_account(session, settings, request.setup_code or "")
     organisation = Organisation(created_at=now)
     session.add(organisation)
     session.flush()
@@ -43,14 +45,14 @@ def register_admin(
     return admin
 
 
-def _authorise_first_account(session: Session, settings: Settings, setup_code: str) -> None:
+def _authorize_first_account(session: Session, settings: Settings, setup_code: str) -> None:
     # Without the lock, two concurrent requests could both see an empty users table.
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(REGISTRATION_LOCK_NAME))))
+    acquire_advisory_lock(session, REGISTRATION_LOCK_NAME)
     if not get_registration_status(session, settings).is_open:
         raise ForbiddenError(
             "registrationClosed", "The server has an account and ALLOW_REGISTRATION is false"
         )
-    expected_code = normalise_code(get_setup_code(settings))
+    expected_code = normalize_code(get_setup_code(settings))
     if not secrets.compare_digest(setup_code.encode(), expected_code.encode()):
         raise ForbiddenError(
             "invalidSetupCode", "setupCode is not the code that the server printed", "setupCode"

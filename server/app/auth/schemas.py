@@ -3,17 +3,13 @@ from typing import Annotated
 from pydantic import AfterValidator, StringConstraints
 
 from app.auth.passwords import NewPassword, Password
+from app.core.codes import normalize_code
 from app.core.field_types import Email
 from app.core.schemas import ApiModel
 from app.users.schemas import NewAccount, UserResponse
 
-
-def normalise_code(code: str) -> str:
-    return "".join(filter(str.isalnum, code)).upper()
-
-
 # Case, spaces and hyphens are ignored.
-OneTimeCode = Annotated[str, StringConstraints(max_length=64), AfterValidator(normalise_code)]
+OneTimeCode = Annotated[str, StringConstraints(max_length=64), AfterValidator(normalize_code)]
 
 
 class RegistrationStatus(ApiModel):

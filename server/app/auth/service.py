@@ -8,7 +8,7 @@ from app.auth.access_tokens import create_access_token
 from app.auth.models import AttemptCounter, LoginSession, PasswordReset
 from app.auth.passwords import verify_password
 from app.auth.schemas import AuthResponse
-from app.core.errors import UnauthorisedError
+from app.core.errors import UnauthorizedError
 from app.core.security import compute_keyed_hash, generate_token, hash_token
 from app.core.settings import Settings
 from app.users.models import AppUser
@@ -30,7 +30,7 @@ def verify_credentials(session: Session, email: str, password: str) -> AppUser:
     user = lock_user_by_email(session, email)
     is_password_correct = verify_password(password, user.password_hash if user else None)
     if user is None or not is_password_correct:
-        raise UnauthorisedError("invalidCredentials", "email or password is incorrect")
+        raise UnauthorizedError("invalidCredentials", "email or password is incorrect")
     return user
 
 
@@ -58,7 +58,7 @@ def rotate_refresh_token(
         .with_for_update(of=LoginSession)
     ).first()
     if row is None:
-        raise UnauthorisedError("invalidRefreshToken", "refreshToken is unknown, used or expired")
+        raise UnauthorizedError("invalidRefreshToken", "refreshToken is unknown, used or expired")
     login_session, user = row
     login_session.previous_token_hash = hash_token(refresh_token)
     successor = compute_keyed_hash(settings, "refresh-token", refresh_token)

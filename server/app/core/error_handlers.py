@@ -9,7 +9,7 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
-from app.core.errors import ApiError, TooManyAttemptsError, UnauthorisedError
+from app.core.errors import ApiError, TooManyAttemptsError, UnauthorizedError
 from app.core.schemas import ErrorResponse
 
 logger = logging.getLogger(__name__)
@@ -47,7 +47,7 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> Response:
         headers = {}
-        if isinstance(error, UnauthorisedError):
+        if isinstance(error, UnauthorizedError):
             headers["WWW-Authenticate"] = "Bearer"
         if isinstance(error, TooManyAttemptsError):
             headers["Retry-After"] = str(error.retry_after_seconds)

@@ -17,7 +17,7 @@ class ApiError(Exception):
         self.field = field
 
 
-class UnauthorisedError(ApiError):
+class UnauthorizedError(ApiError):
     status_code = 401
 
 

@@ -1,12 +1,15 @@
 import base64
 from collections.abc import Callable, Sequence
+from datetime import datetime
 from typing import Annotated, Generic, TypeVar
+from uuid import UUID
 
 from fastapi import Query
 from pydantic import TypeAdapter
 from pydantic_core import to_json
 
 from app.core.errors import InvalidInputError
+from app.core.field_types import Instant
 from app.core.schemas import ApiModel
 
 ItemT = TypeVar("ItemT")
@@ -14,6 +17,8 @@ KeyT = TypeVar("KeyT")
 
 DEFAULT_PAGE_SIZE = 100
 MAX_PAGE_SIZE = 1000
+# The sort key of a list that is ordered by time, then by id.
+TIME_KEY_ADAPTER: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[Instant, UUID])
 
 CursorQuery = Annotated[
     str | None, Query(max_length=4000, description="`nextCursor` of the previous page")

@@ -1,6 +1,9 @@
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+# A clock change can lengthen a day by up to two hours.
+MAX_DAY_DURATION = timedelta(hours=26)
+
 
 def get_site_date(instant: datetime, time_zone: str) -> date:
     return instant.astimezone(ZoneInfo(time_zone)).date()

@@ -3,10 +3,11 @@ from datetime import datetime, timedelta
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal
+from sqlalchemy import any_
 from sqlmodel import Session, col, delete, update
 
 from app.core.runtime import run_after_commit
+from app.core.sql import build_uuid_array
 from app.photos.models import Photo
 from app.photos.references import IS_PUNCH_SNAPSHOT, IS_VISITOR_PHOTO
 from app.photos.storage import delete_photo_files
@@ -17,7 +18,7 @@ UNREFERENCED_RETENTION = timedelta(days=7)
 
 def delete_photos(session: Session, site_id: UUID, photo_keys: Iterable[UUID | None]) -> None:
     """Make the site's photos unreadable now, and delete their files after the commit."""
-    key_array = literal(list(filter(None, photo_keys)), ARRAY(Uuid()))
+    key_array = build_uuid_array(list(filter(None, photo_keys)))
     deleted_keys = session.scalars(
         update(Photo)
         .where(col(Photo.site_id) == site_id, col(Photo.id) == any_(key_array))

@@ -14,7 +14,7 @@ MAX_STORED_SIZE = (1280, 1280)
 ACCEPTED_FORMATS = ("JPEG", "PNG")
 
 
-def sanitise_image(upload: BinaryIO) -> bytes:
+def sanitize_image(upload: BinaryIO) -> bytes:
     """Return `upload` as an upright JPEG without metadata or trailing data."""
     content = upload.read(MAX_PHOTO_BYTES + 1)
     if len(content) > MAX_PHOTO_BYTES:

@@ -7,7 +7,7 @@ from app.auth.dependencies import CurrentStaff, CurrentTerminal
 from app.core.dependencies import CurrentRuntime, CurrentTime, DatabaseSession, limit_concurrency
 from app.core.schemas import ApiModel
 from app.photos import service
-from app.photos.images import sanitise_image
+from app.photos.images import sanitize_image
 
 router = APIRouter(prefix="/photos", tags=["photos"])
 
@@ -31,7 +31,7 @@ def upload_photo(
 ) -> PhotoResponse:
     """Store a JPEG or PNG. `id` becomes the `photoKey` and makes the upload idempotent."""
     photo_key = id or uuid4()
-    jpeg = sanitise_image(file.file)
+    jpeg = sanitize_image(file.file)
     photo_directory = runtime.settings.photo_directory
     service.store_photo(session, photo_directory, terminal.site_id, photo_key, jpeg, now)
     return PhotoResponse(photo_key=photo_key)

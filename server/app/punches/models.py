@@ -36,6 +36,9 @@ class Punch(Entity, table=True):
     __table_args__ = (
         Index(None, "employee_id", "at"),
         Index(None, "site_id", "listed_at"),
+        Index(
+            "ix_punches_overnight", "site_id", "listed_at", postgresql_where=text("is_overnight")
+        ),
         Index(None, "site_id", "change_txid"),
         Index(None, "photo_key", postgresql_where=text("photo_key IS NOT NULL")),
     )

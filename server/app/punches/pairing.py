@@ -4,7 +4,7 @@ They are derived on every read from the punches in time order, so they cannot de
 in which punches arrived, nor be stale after a correction.
 """
 
-from collections.abc import Iterable
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from typing import Any
@@ -29,6 +29,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import class_mapper
 from sqlalchemy.sql.functions import FunctionElement
+from sqlmodel import col
 
 from app.core.site_time import get_day_start, get_site_date
 from app.punches.models import Punch, PunchFlag, PunchKind
@@ -61,7 +62,7 @@ class Period:
 
 
 def select_paired_punches(period: Period, *filters: ColumnElement[bool]) -> Subquery:
-    """Return each unvoided punch in `period` or within one overnight shift of it.
+    """Return each unvoided punch in `period`, and those of overnight shifts across its bounds.
 
     `filters` must keep either all or none of an employee's punches. Added columns:
     - `work_date`: the day on which the punch's shift began
@@ -146,7 +147,7 @@ def _build_open_filter(
 
 
 def _select_punches_with_successor(
-    period: Period, filters: Iterable[ColumnElement[bool]]
+    period: Period, filters: Sequence[ColumnElement[bool]]
 ) -> Subquery:
     punch = class_mapper(Punch).local_table.c
     # Python supplies the day boundaries, because PostgreSQL's zone names and data can differ.
@@ -187,9 +188,29 @@ def _select_punches_with_successor(
             punch.voided_at.is_(None),
             punch.listed_at >= period.start_time - MAX_OVERNIGHT_SHIFT,
             punch.listed_at < period.end_time + MAX_OVERNIGHT_SHIFT,
+            # Omitting day workers' punches outside the period halves the rows of a single day.
+            or_(
+                build_period_filter(period, punch.listed_at),
+                punch.employee_id.in_(_select_overnight_employee_ids(period)),
+            ),
             *filters,
         )
         .subquery("sequenced_punches")
+    )
+
+
+def _select_overnight_employee_ids(period: Period) -> Select[UUID]:
+    """Select the employees who can have a shift across the start or the end of `period`."""
+    is_near_bound = or_(
+        *(
+            col(Punch.listed_at).between(bound - MAX_OVERNIGHT_SHIFT, bound + MAX_OVERNIGHT_SHIFT)
+            for bound in (period.start_time, period.end_time)
+        )
+    )
+    return (
+        select(col(Punch.employee_id))
+        .where(col(Punch.site_id) == period.site.id, col(Punch.is_overnight), is_near_bound)
+        .correlate(None)
     )
 
 

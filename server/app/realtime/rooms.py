@@ -8,7 +8,7 @@ from sqlmodel import Session, col, select
 from app.auth.access_tokens import is_access_token, verify_access_token
 from app.auth.callers import Caller
 from app.auth.models import LoginSession
-from app.core.errors import UnauthorisedError
+from app.core.errors import UnauthorizedError
 from app.core.security import hash_token
 from app.core.settings import Settings
 from app.terminals.models import Terminal
@@ -37,7 +37,7 @@ def get_rooms_by_token(
     terminal_tokens_by_hash = {}
     for token in tokens:
         if is_access_token(token):
-            with suppress(UnauthorisedError):
+            with suppress(UnauthorizedError):
                 session_ids_by_token[token] = verify_access_token(settings, token, now)
         else:
             terminal_tokens_by_hash[hash_token(token)] = token

@@ -11,7 +11,7 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy.exc import SQLAlchemyError
 
 from app.auth.callers import authenticate_caller
-from app.core.errors import UnauthorisedError
+from app.core.errors import UnauthorizedError
 from app.core.event_publisher import REDIS_OPTIONS, get_event_channel
 from app.core.runtime import Runtime
 from app.realtime.rooms import get_caller_room, get_rooms_by_token
@@ -68,7 +68,7 @@ class SocketServer:
             raise SocketRefusedError("invalidToken")
         try:
             room = await asyncio.to_thread(self._authenticate_token, token)
-        except UnauthorisedError as error:
+        except UnauthorizedError as error:
             raise SocketRefusedError(error.code) from error
         except SQLAlchemyError as error:
             raise SocketRefusedError("serviceUnavailable") from error
@@ -86,13 +86,13 @@ class SocketServer:
         while True:
             await asyncio.sleep(REVALIDATION_INTERVAL_SECONDS)
             try:
-                await self._disconnect_unauthorised_sockets()
+                await self._disconnect_unauthorized_sockets()
             except SQLAlchemyError as error:
                 logger.warning("Cannot revalidate sockets: %s", type(error).__name__)
             except Exception:
                 logger.exception("Socket revalidation failed")
 
-    async def _disconnect_unauthorised_sockets(self) -> None:
+    async def _disconnect_unauthorized_sockets(self) -> None:
         subscriptions = self._subscriptions.copy()
         if not subscriptions:
             return

@@ -19,14 +19,14 @@ def get_time_zones_by_lowercase_name() -> dict[str, str]:
     return {name.lower(): name for name in available_timezones() - PSEUDO_TIME_ZONES}
 
 
-def normalise_time_zone(name: str) -> str:
+def normalize_time_zone(name: str) -> str:
     time_zone = get_time_zones_by_lowercase_name().get(name.lower().replace(" ", "_"))
     if time_zone is None:
         raise ValueError("expected an IANA time zone such as Europe/London")
     return time_zone
 
 
-TimeZone = Annotated[Name, AfterValidator(normalise_time_zone), Field(examples=["Europe/London"])]
+TimeZone = Annotated[Name, AfterValidator(normalize_time_zone), Field(examples=["Europe/London"])]
 CodePrefix = Annotated[str, StringConstraints(pattern=r"^[A-Za-z]{3}$", to_upper=True), SINGLE_LINE]
 MatchThreshold = Annotated[float, Field(ge=MIN_MATCH_THRESHOLD, le=MAX_MATCH_THRESHOLD)]
 AgreementText = Annotated[str, StringConstraints(min_length=1, max_length=10_000), MULTILINE]

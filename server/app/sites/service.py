@@ -14,7 +14,7 @@ from app.users.models import AppUser
 
 
 def build_site_response(session: Session, site: Site) -> SiteResponse:
-    return _serialise_site(site, session.get_one(Organisation, site.organisation_id))
+    return _serialize_site(site, session.get_one(Organisation, site.organisation_id))
 
 
 def list_sites(session: Session, user: AppUser) -> list[SiteResponse]:
@@ -24,7 +24,7 @@ def list_sites(session: Session, user: AppUser) -> list[SiteResponse]:
         .where(Organisation.id == user.organisation_id)
         .order_by(col(Site.created_at), col(Site.name))
     )
-    return [_serialise_site(site, organisation) for site, organisation in rows]
+    return [_serialize_site(site, organisation) for site, organisation in rows]
 
 
 def create_site(session: Session, admin: AppUser, request: SiteCreate, now: datetime) -> Site:
@@ -79,5 +79,5 @@ def update_site(
     return site
 
 
-def _serialise_site(site: Site, organisation: Organisation) -> SiteResponse:
+def _serialize_site(site: Site, organisation: Organisation) -> SiteResponse:
     return SiteResponse(organisation_name=organisation.name, **site.model_dump())

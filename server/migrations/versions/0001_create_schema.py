@@ -437,6 +437,13 @@ def upgrade() -> None:
         op.f("ix_punches_employee_id_at"), "punches", ["employee_id", "at"], unique=False
     )
     op.create_index(
+        "ix_punches_overnight",
+        "punches",
+        ["site_id", "listed_at"],
+        unique=False,
+        postgresql_where=sa.text("is_overnight"),
+    )
+    op.create_index(
         op.f("ix_punches_photo_key"),
         "punches",
         ["photo_key"],

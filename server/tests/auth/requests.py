@@ -1,4 +1,5 @@
 from harness.samples import PASSWORD
+from harness.site_driver import build_auth_headers
 
 
 def log_in(client, email, password=PASSWORD):
@@ -10,4 +11,4 @@ def refresh_tokens(client, tokens):
 
 
 def get_current_user(client, tokens):
-    return client.get("/users/me", headers={"Authorization": f"Bearer {tokens['accessToken']}"})
+    return client.get("/users/me", headers=build_auth_headers(tokens["accessToken"]))

@@ -58,7 +58,7 @@ def test_sites_are_listed_oldest_first(admin_client, other_site, clock):
         ("agreementText", "One\r\n\r\nTwo\n", "One\n\nTwo"),
     ],
 )
-def test_update_stores_the_normalised_value(admin_client, site, field, value, expected):
+def test_update_stores_the_normalized_value(admin_client, site, field, value, expected):
     admin_client.patch(f"/sites/{site.id}", json={field: value})
 
     assert admin_client.get(f"/sites/{site.id}").json()[field] == expected
