@@ -11,6 +11,7 @@ import numpy as np
 import onnx
 import onnxruntime
 import tensorflow as tf
+from channel_pruning import prune_constant_channels
 from numpy.typing import NDArray
 from onnx_replay import get_weights, replay_graph
 
@@ -96,23 +97,24 @@ def compute_principal_axes(graph: onnx.GraphProto) -> FloatArray:
     return np.asarray(axes[:, :-1], dtype=np.float32)
 
 
-def normalise_pixels(image: tf.Tensor) -> tf.Tensor:
+def normalize_pixels(image: tf.Tensor) -> tf.Tensor:
     return (image - 127) * (1 / 128)
 
 
 def convert_embedding_model(model_path: Path) -> bytes:
     graph = onnx.load(model_path).graph
+    prune_constant_channels(graph)
     axes = compute_principal_axes(graph)
 
     def embed_face(image: tf.Tensor) -> tf.Tensor:
-        embedding = tf.matmul(replay_graph(graph, normalise_pixels(image)), axes)
+        embedding = tf.matmul(replay_graph(graph, normalize_pixels(image)), axes)
         scaled_embedding = tf.math.l2_normalize(embedding, axis=1) * (1 - CALIBRATION) ** 0.5
         return tf.concat([scaled_embedding, [[CALIBRATION**0.5]]], axis=1)
 
     model = convert_function(embed_face, EMBEDDING_INPUT_SIZE)
 
     images = load_portraits(EMBEDDING_INPUT_SIZE)
-    expected = run_source_model(model_path, [normalise_pixels(image) for image in images])
+    expected = run_source_model(model_path, [normalize_pixels(image) for image in images])
     expected /= np.linalg.norm(expected, axis=1, keepdims=True)
     actual = run_converted_model(model, images)[:, :-1] @ axes.T
     actual /= np.linalg.norm(actual, axis=1, keepdims=True)
@@ -125,6 +127,7 @@ def convert_embedding_model(model_path: Path) -> bytes:
 
 def convert_liveness_model(model_path: Path) -> bytes:
     graph = onnx.load(model_path).graph
+    prune_constant_channels(graph)
     model = convert_function(
         lambda image: tf.nn.softmax(replay_graph(graph, image)), LIVENESS_INPUT_SIZE
     )

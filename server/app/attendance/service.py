@@ -14,9 +14,9 @@ from app.attendance.schemas import (
     ShiftPunch,
 )
 from app.core.search import build_search_filter
+from app.core.sql import AnyRow
 from app.employees.models import Employee
 from app.punches.employee_rows import (
-    ResultRow,
     build_expected_filter,
     build_punch_filter,
     read_employee_page,
@@ -123,7 +123,7 @@ def _build_status_filter(day: Period, status: AttendanceStatus | None) -> Column
 
 
 def _read_employee_days(
-    session: Session, day: Period, employees: Sequence[ResultRow]
+    session: Session, day: Period, employees: Sequence[AnyRow]
 ) -> list[EmployeeDay]:
     shift = select_shifts(day, build_punch_filter(employees)).c
     statement = select(
@@ -139,12 +139,12 @@ def _read_employee_days(
     ]
 
 
-def _build_employee_day(employee: ResultRow, shifts: list[Shift]) -> EmployeeDay:
+def _build_employee_day(employee: AnyRow, shifts: list[Shift]) -> EmployeeDay:
     worked_minutes = sum(shift.minutes or 0 for shift in shifts)
     return EmployeeDay(**employee._asdict(), worked_minutes=worked_minutes, shifts=shifts)
 
 
-def _build_shift(row: ResultRow) -> Shift:
+def _build_shift(row: AnyRow) -> Shift:
     punch = ShiftPunch(id=row.id, kind=row.kind, method=row.method, at=row.at)
     if punch.kind == PunchKind.OUT:
         return Shift(clock_in=None, clock_out=punch, minutes=None, flag=row.flag)

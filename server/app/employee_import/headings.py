@@ -80,18 +80,18 @@ SPELLINGS = {
 # fmt: on
 
 
-def normalise_heading(text: str) -> str:
+def normalize_heading(text: str) -> str:
     """Drops case, accents, spaces and punctuation: "E-Mail" equals "email"; "#" equals "No."."""
     decomposed_text = unicodedata.normalize("NFKD", text.replace("#", "no")).casefold()
     return "".join(filter(str.isalnum, decomposed_text))
 
 
 HEADINGS_BY_SPELLING = {
-    normalise_heading(spelling): heading
+    normalize_heading(spelling): heading
     for heading, spellings in SPELLINGS.items()
     for spelling in spellings
 }
 
 
 def identify_heading(text: str) -> Heading | None:
-    return HEADINGS_BY_SPELLING.get(normalise_heading(text))
+    return HEADINGS_BY_SPELLING.get(normalize_heading(text))

@@ -1,15 +1,15 @@
 from collections import Counter
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Row, select, text
+from sqlalchemy import select, text
 from sqlmodel import Session, col
 
 from app.audit.models import AuditAction
 from app.audit.service import record_audit_entry
 from app.core.search import build_search_text
+from app.core.sql import AnyRow
 from app.employee_import.errors import SpreadsheetError
 from app.employee_import.rows import ParsedRow
 from app.employee_import.schemas import ImportAction, ImportRow
@@ -64,7 +64,7 @@ def unify_departments(rows: list[ParsedRow], stored_departments: list[str]) -> N
             row.department = spellings.setdefault(row.department.casefold(), row.department)
 
 
-def plan_row(parsed_row: ParsedRow, stored: Row[*tuple[Any, ...]] | None) -> ImportRow:
+def plan_row(parsed_row: ParsedRow, stored: AnyRow | None) -> ImportRow:
     action = ImportAction.ERROR if parsed_row.error else ImportAction.CREATE
     row = ImportRow(**vars(parsed_row), action=action, previous_name=None)
     if row.error or stored is None:

@@ -9,10 +9,11 @@ from itertools import islice
 from openpyxl.reader.excel import ExcelReader
 from openpyxl.worksheet._read_only import ReadOnlyWorksheet
 
+from app.core.body_limit import MEBIBYTE
 from app.employee_import.errors import SpreadsheetError
 from app.employee_import.merged_cells import MergedRanges, fill_merged_cells, read_merged_ranges
 
-MAX_EXPANDED_BYTES = 40 * 1024 * 1024
+MAX_EXPANDED_BYTES = 40 * MEBIBYTE
 MAX_COLUMN_COUNT = 256
 # Excel keeps 15 significant digits, so a longer number has already been rounded.
 MAX_EXACT_NUMBER = 10**15 - 1

@@ -3,12 +3,13 @@
 from collections.abc import Iterator, Sequence
 from typing import Protocol
 
+from app.core.body_limit import MEBIBYTE
 from app.core.errors import PayloadTooLargeError
 from app.employee_import.csv_table import open_csv_tables
 from app.employee_import.errors import SpreadsheetError
 from app.employee_import.sheet_table import open_sheet_tables
 
-MAX_FILE_BYTES = 10 * 1024 * 1024
+MAX_FILE_BYTES = 10 * MEBIBYTE
 ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of both .xls files and password-protected .xlsx files.
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"

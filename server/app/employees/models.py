@@ -7,6 +7,7 @@ from sqlmodel import Field
 from app.core.face_vectors import VECTOR_BYTES
 from app.core.tables import Entity, create_change_column
 
+REMOVED_EMPLOYEE_NAME = "Removed employee"
 UNIQUE_NUMBER_INDEX = "uq_employees_site_id_number"
 
 

@@ -1,14 +1,11 @@
 from collections.abc import Sequence
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
-    Row,
-    Select,
     Text,
     Uuid,
     and_,
@@ -22,6 +19,7 @@ from sqlmodel import Session, col
 
 from app.core.pagination import decode_cursor, split_page
 from app.core.search import build_search_filter
+from app.core.sql import AnyRow, AnySelect
 from app.employees.models import Employee
 from app.employees.schemas import EmployeeFilter, EmployeePage, EmployeeResponse, HostPage
 from app.punches.pairing import select_clocked_in_employee_ids
@@ -91,8 +89,8 @@ def list_hosts(
 
 
 def read_page(
-    session: Session, statement: Select[*tuple[Any, ...]], cursor: str | None, limit: int
-) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+    session: Session, statement: AnySelect, cursor: str | None, limit: int
+) -> tuple[Sequence[AnyRow], str | None]:
     # search_text starts with the folded name, so "Émile" sorts beside "Emma" in any collation.
     sort_columns = col(Employee.search_text), col(Employee.id)
     if cursor:

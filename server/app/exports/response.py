@@ -6,11 +6,12 @@ from urllib.parse import quote
 
 from fastapi.responses import StreamingResponse
 
+from app.core.body_limit import MEBIBYTE
 from app.exports.csv_writer import write_csv
 from app.exports.sheets import ExportFormat, Sheet, SheetRows
 from app.exports.xlsx_writer import write_xlsx
 
-CHUNK_BYTES = 1024 * 1024
+CHUNK_BYTES = MEBIBYTE
 WRITERS = {ExportFormat.CSV: write_csv, ExportFormat.XLSX: write_xlsx}
 MEDIA_TYPES = {
     ExportFormat.CSV: "text/csv",

@@ -5,8 +5,7 @@ from sqlmodel import Session, col, update
 
 from app.invitations.models import Invitation, InvitationStatus
 from app.mail.service import cancel_mail
-from app.realtime.events import EventName
-from app.visits.events import publish_events_by_site
+from app.realtime.events import EventName, publish_events_by_site
 
 INVITATION_RETENTION = timedelta(days=30)
 

@@ -1,16 +1,16 @@
 """The part of an invitation that a terminal needs for check-in. It has no e-mail address."""
 
 from datetime import date, datetime
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, func, select
+from sqlalchemy import func, select
 from sqlmodel import Session, col
 
+from app.core.codes import normalize_code
 from app.core.errors import NotFoundError
 from app.core.schemas import ApiModel
+from app.core.sql import AnyRow, AnySelect
 from app.invitations.models import Invitation, InvitationStatus
-from app.visits.codes import normalize_code
 
 
 class KioskInvitation(ApiModel):
@@ -27,7 +27,7 @@ class KioskInvitation(ApiModel):
     purpose: str
 
 
-def select_kiosk_invitations() -> Select[*tuple[Any, ...]]:
+def select_kiosk_invitations() -> AnySelect:
     return select(
         col(Invitation.id),
         col(Invitation.code),
@@ -41,7 +41,7 @@ def select_kiosk_invitations() -> Select[*tuple[Any, ...]]:
     )
 
 
-def build_kiosk_invitation(row: Row[*tuple[Any, ...]]) -> KioskInvitation:
+def build_kiosk_invitation(row: AnyRow) -> KioskInvitation:
     return KioskInvitation.model_validate(row._asdict())
 
 

@@ -1,23 +1,19 @@
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import Row, Select, inspect, select, tuple_
+from sqlalchemy import inspect, select, tuple_
 from sqlmodel import Session, col
 
-from app.core.field_types import Instant
-from app.core.pagination import decode_cursor, split_page
+from app.core.pagination import TIME_KEY_ADAPTER, decode_cursor, split_page
 from app.core.search import build_search_filter
 from app.core.site_time import get_site_date
+from app.core.sql import AnyRow, AnySelect
 from app.employees.models import Employee
 from app.invitations.codes import format_invitation_code
 from app.invitations.models import Invitation, InvitationStatus
 from app.invitations.schemas import InvitationListQuery, InvitationPage, InvitationResponse
 from app.sites.models import Site
 from app.users.models import AppUser
-
-SORT_KEY_ADAPTER = TypeAdapter(tuple[Instant, UUID])
 
 
 def read_invitation(session: Session, invitation_id: UUID) -> InvitationResponse:
@@ -45,7 +41,7 @@ def list_invitations(
     if query.status:
         statement = statement.where(col(Invitation.status) == query.status)
     if query.cursor:
-        sort_key = decode_cursor(query.cursor, SORT_KEY_ADAPTER)
+        sort_key = decode_cursor(query.cursor, TIME_KEY_ADAPTER)
         statement = statement.where(tuple_(*sort_columns) > sort_key)
     statement = statement.order_by(*sort_columns).limit(query.limit + 1)
     rows, next_cursor = split_page(
@@ -56,7 +52,7 @@ def list_invitations(
     return InvitationPage(items=list(map(_build_invitation, rows)), next_cursor=next_cursor)
 
 
-def _select_invitations() -> Select[*tuple[Any, ...]]:
+def _select_invitations() -> AnySelect:
     return (
         select(
             *inspect(Invitation).columns,
@@ -68,7 +64,7 @@ def _select_invitations() -> Select[*tuple[Any, ...]]:
     )
 
 
-def _build_invitation(row: Row[*tuple[Any, ...]]) -> InvitationResponse:
+def _build_invitation(row: AnyRow) -> InvitationResponse:
     return InvitationResponse.model_validate(
         row._asdict() | {"code": format_invitation_code(row.code), "date": row.site_date}
     )

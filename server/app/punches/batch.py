@@ -21,9 +21,9 @@ from app.punches.spacing import (
     lock_employees,
 )
 from app.realtime.events import EventName, publish_event
+from app.terminals.clock_skew import MAX_CLOCK_LEAD
 from app.terminals.models import Terminal
 
-MAX_CLOCK_LEAD = timedelta(minutes=5)
 MAX_PUNCH_AGE = timedelta(days=90)
 
 

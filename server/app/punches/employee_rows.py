@@ -6,30 +6,22 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
-    Row,
-    Select,
     SQLColumnExpression,
-    Uuid,
     and_,
     any_,
     func,
-    literal,
     select,
     tuple_,
 )
 from sqlmodel import Session, col
 
 from app.core.pagination import decode_cursor, split_page
-from app.employees.models import Employee
+from app.core.sql import AnyRow, AnySelect, build_uuid_array
+from app.employees.models import REMOVED_EMPLOYEE_NAME, Employee
 from app.punches.models import Punch
 from app.punches.pairing import Period
 
-EmployeeSelect = Select[*tuple[Any, ...]]
-ResultRow = Row[*tuple[Any, ...]]
-
-REMOVED_EMPLOYEE_NAME = "Removed employee"
 IS_REMOVED = col(Employee.deleted_at).is_not(None)
 # The fields of `EmployeeReference`.
 EMPLOYEE_REFERENCE_COLUMNS: Sequence[SQLColumnExpression[Any]] = (
@@ -53,7 +45,7 @@ def build_expected_filter(period: Period) -> ColumnElement[bool]:
     )
 
 
-def select_employee_rows(site_id: UUID, *filters: ColumnElement[bool]) -> EmployeeSelect:
+def select_employee_rows(site_id: UUID, *filters: ColumnElement[bool]) -> AnySelect:
     """Select `EmployeeReference` rows by name, with removed employees last."""
     return (
         select(*EMPLOYEE_REFERENCE_COLUMNS, col(Employee.search_text))
@@ -63,8 +55,8 @@ def select_employee_rows(site_id: UUID, *filters: ColumnElement[bool]) -> Employ
 
 
 def read_employee_page(
-    session: Session, statement: EmployeeSelect, cursor: str | None, limit: int
-) -> tuple[Sequence[ResultRow], str | None]:
+    session: Session, statement: AnySelect, cursor: str | None, limit: int
+) -> tuple[Sequence[AnyRow], str | None]:
     """Return a page of `statement`, from `select_employee_rows`, and the next cursor."""
     if cursor is not None:
         statement = statement.where(tuple_(*SORT_COLUMNS) > decode_cursor(cursor, SORT_KEY_ADAPTER))
@@ -74,6 +66,6 @@ def read_employee_page(
     )
 
 
-def build_punch_filter(employees: Iterable[ResultRow]) -> ColumnElement[bool]:
+def build_punch_filter(employees: Iterable[AnyRow]) -> ColumnElement[bool]:
     employee_ids = [employee.employee_id for employee in employees]
-    return col(Punch.employee_id) == any_(literal(employee_ids, ARRAY(Uuid())))
+    return col(Punch.employee_id) == any_(build_uuid_array(employee_ids))

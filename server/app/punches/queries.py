@@ -2,15 +2,14 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlalchemy import ColumnCollection, Select, select, tuple_
 from sqlalchemy.orm import class_mapper
 from sqlmodel import Session, col
 
 from app.core.errors import NotFoundError
-from app.core.field_types import Instant
-from app.core.pagination import decode_cursor, split_page
+from app.core.pagination import TIME_KEY_ADAPTER, decode_cursor, split_page
 from app.core.site_time import get_site_date
+from app.core.sql import AnySelect
 from app.employees.models import Employee
 from app.punches.employee_rows import EMPLOYEE_REFERENCE_COLUMNS
 from app.punches.models import Punch, PunchCorrection
@@ -22,7 +21,6 @@ from app.terminals.models import Terminal
 from app.users.models import AppUser
 
 PUNCH_PAGE_SIZE = 2000
-SORT_KEY_ADAPTER = TypeAdapter(tuple[Instant, UUID])
 
 
 def get_punch(session: Session, admin: AppUser, punch_id: UUID) -> Punch:
@@ -48,11 +46,9 @@ def get_punch_employee(session: Session, admin: AppUser, employee_id: UUID) -> E
 
 
 def read_punch_page(session: Session, period: Period, cursor: str | None) -> PunchPage:
-    sort_key = decode_cursor(cursor, SORT_KEY_ADAPTER) if cursor else None
+    sort_key = decode_cursor(cursor, TIME_KEY_ADAPTER) if cursor else None
 
-    def restrict_to_page(
-        statement: Select[*tuple[Any, ...]], punch: ColumnCollection[str, Any]
-    ) -> Select[*tuple[Any, ...]]:
+    def restrict_to_page(statement: AnySelect, punch: ColumnCollection[str, Any]) -> AnySelect:
         if sort_key:
             statement = statement.where(tuple_(punch.listed_at, punch.id) > sort_key)
         return (

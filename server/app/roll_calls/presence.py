@@ -7,16 +7,15 @@ from sqlalchemy import CompoundSelect, Select, case, func, literal, or_, select,
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import col
 
+from app.core.site_time import MAX_DAY_DURATION
 from app.punches.models import Punch, PunchKind
 from app.punches.pairing import build_open_clock_in_filter
 from app.roll_calls.models import PersonKind, PresenceStatus
 from app.sites.models import Site
+from app.terminals.clock_skew import MAX_CLOCK_LEAD
 from app.visits.models import Visit
-from app.visits.terminal_time import MAX_LEAD
 
 UNCLOSED_STAY_DURATION = timedelta(hours=24)
-# A day on which the clocks go back is longer than UNCLOSED_STAY_DURATION.
-MAX_DAY_DURATION = timedelta(hours=26)
 
 
 def select_presence(
@@ -32,7 +31,7 @@ def select_presence_since(
     site: Site, start_time: datetime, now: datetime
 ) -> CompoundSelect[UUID, str, str]:
     """Include arrivals that a terminal with a fast clock has dated after `now`."""
-    return select_presence(site, start_time, now + MAX_LEAD)
+    return select_presence(site, start_time, now + MAX_CLOCK_LEAD)
 
 
 def _select_employees(

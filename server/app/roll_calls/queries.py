@@ -1,15 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import ARRAY, ColumnElement, Subquery, Uuid, func, literal
+from sqlalchemy import ColumnElement, Subquery, func
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import Session, col, select
 
 from app.auth.callers import Caller
 from app.core.errors import NotFoundError
-from app.core.field_types import Instant
-from app.core.pagination import decode_cursor, split_page
+from app.core.pagination import TIME_KEY_ADAPTER, decode_cursor, split_page
+from app.core.sql import build_uuid_array
 from app.roll_calls.grouping import RollCall, load_roll_calls
 from app.roll_calls.models import PresenceStatus, RollCallEntry, RollCallMark, RollCallPart
 from app.roll_calls.names import list_named_people, load_actor_names
@@ -26,8 +25,6 @@ from app.roll_calls.schemas import (
 from app.sites.access import build_site_filter
 from app.sites.models import Site
 from app.terminals.service import list_terminals
-
-CURSOR_ADAPTER: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[Instant, UUID])
 
 
 def get_presence(session: Session, site: Site, now: datetime) -> PresenceResponse:
@@ -69,7 +66,7 @@ def list_roll_calls(
 ) -> RollCallPage:
     roll_calls = load_roll_calls(session, site.id)[::-1]
     if cursor:
-        last_key = decode_cursor(cursor, CURSOR_ADAPTER)
+        last_key = decode_cursor(cursor, TIME_KEY_ADAPTER)
         roll_calls = [roll_call for roll_call in roll_calls if _get_sort_key(roll_call) < last_key]
     page, next_cursor = split_page(roll_calls, limit, _get_sort_key)
     actor_names = load_actor_names(session, site)
@@ -101,8 +98,8 @@ def _count_people(
     part_ids = [part_id for header in headers for part_id in header.part_ids]
     roll_call_ids = [header.id for header in headers for _ in header.part_ids]
     parts = select(
-        func.unnest(literal(part_ids, ARRAY(Uuid()))).label("id"),
-        func.unnest(literal(roll_call_ids, ARRAY(Uuid()))).label("roll_call_id"),
+        func.unnest(build_uuid_array(part_ids)).label("id"),
+        func.unnest(build_uuid_array(roll_call_ids)).label("roll_call_id"),
     ).subquery()
     rows = session.exec(
         select(parts.c.roll_call_id, func.count(col(table.person_id).distinct()))

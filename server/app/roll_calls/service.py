@@ -4,19 +4,20 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CompoundSelect, String, Uuid, func, literal
+from sqlalchemy import ARRAY, CompoundSelect, String, func, literal
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
 from app.auth.callers import Caller
 from app.core.errors import NotFoundError
+from app.core.sql import acquire_advisory_lock, build_uuid_array
 from app.realtime.events import EventName, publish_event
 from app.roll_calls.grouping import MAX_DURATION
 from app.roll_calls.models import PresenceStatus, RollCallEntry, RollCallMark, RollCallPart
 from app.roll_calls.presence import select_presence
 from app.roll_calls.schemas import PersonReference, RollCallUpdate
 from app.sites.access import get_site
-from app.visits.terminal_time import correct_terminal_time
+from app.terminals.clock_skew import correct_terminal_time
 
 # A smaller difference between `sent_at` and the server's time can be the request's latency.
 CLOCK_TOLERANCE = timedelta(seconds=30)
@@ -27,7 +28,7 @@ def apply_update(
     session: Session, caller: Caller, part_id: UUID, update: RollCallUpdate, now: datetime
 ) -> None:
     site = get_site(session, caller, update.site_id)
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(f"roll-call:{site.id}"))))
+    acquire_advisory_lock(session, f"roll-call:{site.id}")
     stored_part = session.get(RollCallPart, part_id)
     if stored_part and stored_part.site_id != site.id:
         raise NotFoundError("rollCallNotFound", f"Site {site.id} has no roll call {part_id}")
@@ -103,7 +104,7 @@ def _store_reported_people(
     """Add those on the device's list whom the server's records omit; return whether any were."""
     rows = select(
         literal(part.id),
-        func.unnest(literal([person.id for person in people], ARRAY(Uuid()))),
+        func.unnest(build_uuid_array([person.id for person in people])),
         func.unnest(literal([person.kind.value for person in people], ARRAY(String()))),
         literal(PresenceStatus.POSSIBLY_ON_SITE.value),
     )

@@ -1,10 +1,11 @@
 from datetime import datetime, timedelta
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, func, select, union
+from sqlalchemy import and_, bindparam, func, select, union
 from sqlmodel import Session, col
 
+from app.core.site_time import MAX_DAY_DURATION
+from app.core.sql import AnySelect
 from app.employees.models import Employee
 from app.invitations.kiosk import build_kiosk_invitation, select_kiosk_invitations
 from app.invitations.models import Invitation
@@ -24,13 +25,11 @@ VISIT_PAGE_SIZE = 50
 INVITATION_PAGE_SIZE = 200
 # The day on which an open overnight shift began: 16 hours, plus the longest calendar day.
 RECENT_PUNCH_PERIOD = timedelta(hours=42)
-# Includes all of today in any time zone.
-RECENT_INVITATION_PERIOD = timedelta(hours=26)
 
 IS_ACTIVE_EMPLOYEE = and_(col(Employee.active), col(Employee.deleted_at).is_(None))
 
 
-def _select_kiosk_employees() -> Select[*tuple[Any, ...]]:
+def _select_kiosk_employees() -> AnySelect:
     """Each row has the employee's punches as JSON. Takes the parameter `period_start`."""
     counted_punches = (
         select(col(Punch.id), col(Punch.kind), col(Punch.at))
@@ -97,7 +96,7 @@ def read_kiosk_data_page(
     invitation_rows, removed_invitation_ids = reader.read_collection(
         "invitations",
         select_kiosk_invitations().where(col(Invitation.site_id) == site.id),
-        is_current=col(Invitation.scheduled_at) >= now - RECENT_INVITATION_PERIOD,
+        is_current=col(Invitation.scheduled_at) >= now - MAX_DAY_DURATION,
         is_changed=reader.build_change_filter(col(Invitation.change_txid)),
         limit=INVITATION_PAGE_SIZE,
     )

@@ -1,10 +1,10 @@
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, and_, false, func, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, false, func, or_
 from sqlmodel import Session
 
 from app.core.pagination import encode_cursor
+from app.core.sql import AnyRow, AnySelect
 from app.sync.cursor import SyncCursor, resume_cursor
 from app.sync.schemas import DeltaPage
 
@@ -35,12 +35,12 @@ class PageReader:
     def read_collection(
         self,
         name: str,
-        statement: Select[*tuple[Any, ...]],
+        statement: AnySelect,
         *,
         is_current: ColumnElement[bool],
         is_changed: ColumnElement[bool],
         limit: int,
-    ) -> tuple[list[Row[*tuple[Any, ...]]], list[UUID]]:
+    ) -> tuple[list[AnyRow], list[UUID]]:
         """Return the next rows to store and ids to remove.
 
         `statement` needs a column `id`. Each row gets `is_current` as its last column.

@@ -6,10 +6,9 @@ from sqlalchemy import ColumnElement, Subquery, distinct, func, or_, select, tex
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import Session, col
 
+from app.core.sql import AnyRow, AnySelect
 from app.employees.models import Employee
 from app.punches.employee_rows import (
-    EmployeeSelect,
-    ResultRow,
     build_expected_filter,
     build_punch_filter,
     read_employee_page,
@@ -25,11 +24,7 @@ MAX_EMPLOYEE_DAYS = 32_000
 EmployeeFilters = Sequence[ColumnElement[bool]]
 
 
-def get_max_employee_count(period: Period) -> int:
-    return MAX_EMPLOYEE_DAYS // len(period.dates)
-
-
-def select_timesheet_employees(period: Period, filters: EmployeeFilters) -> EmployeeSelect:
+def select_timesheet_employees(period: Period, filters: EmployeeFilters) -> AnySelect:
     employee_ids = select(col(Punch.employee_id)).where(
         col(Punch.site_id) == period.site.id,
         col(Punch.voided_at).is_(None),
@@ -72,7 +67,7 @@ def read_timesheet_page(
         session,
         select_timesheet_employees(period, filters),
         cursor,
-        min(limit, get_max_employee_count(period)),
+        min(limit, MAX_EMPLOYEE_DAYS // len(period.dates)),
     )
     days_by_employee = _read_days(session, period, employees)
     items = []
@@ -84,7 +79,7 @@ def read_timesheet_page(
 
 
 def _read_days(
-    session: Session, period: Period, employees: Sequence[ResultRow]
+    session: Session, period: Period, employees: Sequence[AnyRow]
 ) -> dict[UUID, list[dict[str, Any]]]:
     day = select_employee_days(period, build_punch_filter(employees)).c
     day_object = func.json_build_object(

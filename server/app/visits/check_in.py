@@ -3,17 +3,18 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func
 from sqlmodel import Session, col, select
 
 from app.core.errors import ApiError, ConflictError
 from app.core.search import build_search_text
 from app.core.settings import Settings
 from app.core.site_time import get_site_date
+from app.core.sql import acquire_advisory_lock
 from app.invitations.service import redeem_invitation
 from app.mail.service import enqueue_mail
 from app.realtime.events import EventName, publish_event
 from app.sites.models import Site
+from app.terminals.clock_skew import correct_terminal_time
 from app.terminals.models import Terminal
 from app.visits.closure import expire_visits
 from app.visits.codes import choose_visit_code
@@ -22,7 +23,6 @@ from app.visits.hosts import get_host, is_host_available, require_available_host
 from app.visits.mail import build_arrival_mail
 from app.visits.models import OPEN_STATUSES, Visit, Visitor, VisitStatus
 from app.visits.schemas import VisitCreate
-from app.visits.terminal_time import correct_terminal_time
 from app.visits.transitions import lock_visit
 
 # A checkout that follows in the terminal's queue arrives within this time and cancels the e-mail.
@@ -34,7 +34,7 @@ def check_in_visitor(
 ) -> None:
     site = session.get_one(Site, terminal.site_id)
     # Serialises the site's check-ins, so that neither an id nor a code is stored twice.
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(f"check-in:{site.id}"))))
+    acquire_advisory_lock(session, f"check-in:{site.id}")
     # Releases yesterday's codes even while the worker is down.
     expire_visits(session, site.id, now)
 

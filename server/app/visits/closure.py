@@ -9,8 +9,7 @@ from sqlmodel import Session, col, select, update
 
 from app.mail.service import cancel_mail
 from app.photos.deletion import delete_photos
-from app.realtime.events import EventName
-from app.visits.events import publish_events_by_site
+from app.realtime.events import EventName, publish_events_by_site
 from app.visits.models import Visit, Visitor, VisitStatus
 from app.visits.status import build_overdue_filter
 

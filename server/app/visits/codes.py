@@ -1,16 +1,12 @@
 """Visit codes: `HAR4827` from the server, `HAR4827-B` from an offline terminal."""
 
-import re
 import secrets
 from collections.abc import Collection
 
+from app.core.codes import normalize_code
+
 CODE_NUMBER_COUNT = 10_000
 SERVER_CODE_LENGTH = 7
-
-
-def normalize_code(text: str) -> str:
-    """Return a typed code in upper case, without spaces or separators."""
-    return re.sub(r"[\W_]", "", text).upper()
 
 
 def parse_visit_code(text: str) -> str:

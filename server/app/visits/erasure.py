@@ -14,10 +14,9 @@ from app.invitations.erasure import erase_invitations
 from app.invitations.models import Invitation, InvitationStatus
 from app.mail.service import cancel_mail
 from app.photos.deletion import delete_photos
-from app.realtime.events import EventName
+from app.realtime.events import EventName, publish_events_by_site
 from app.sites.access import build_site_filter
 from app.users.models import AppUser
-from app.visits.events import publish_events_by_site
 from app.visits.models import OPEN_STATUSES, Visit, Visitor
 from app.visits.status import get_current_status
 from app.visits.transitions import lock_visit

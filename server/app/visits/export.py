@@ -3,6 +3,7 @@ from zoneinfo import ZoneInfo
 
 from sqlmodel import Session
 
+from app.employees.models import REMOVED_EMPLOYEE_NAME
 from app.exports.sheets import CellType, Column, Sheet, SheetRows
 from app.sites.models import Site
 from app.visits.filters import build_visit_conditions
@@ -71,7 +72,7 @@ def generate_visit_rows(
             row.name or "Erased visitor",
             row.company,
             row.phone,
-            row.host_name or "Removed employee",
+            row.host_name or REMOVED_EMPLOYEE_NAME,
             row.purpose,
             row.code,
             STATUS_LABELS[get_current_status(row.status, row.expires_at, now)],

@@ -1,14 +1,15 @@
 """The WHERE clause of the visit list and of its export. It reads only the visits table."""
 
 from collections.abc import Iterator
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, func, literal, or_
+from sqlalchemy import ColumnElement, and_, func, or_
 from sqlmodel import Session, col, select
 
 from app.core.search import build_search_filter, build_search_text
-from app.core.site_time import get_day_bounds, get_day_start
+from app.core.site_time import MAX_DAY_DURATION, get_day_bounds, get_day_start
+from app.core.sql import build_uuid_array
 from app.employees.models import Employee
 from app.sites.models import Site
 from app.visits.closure import CLOSED_AT
@@ -16,9 +17,6 @@ from app.visits.codes import parse_visit_code
 from app.visits.models import Visit
 from app.visits.schemas import VisitFilter
 from app.visits.status import build_status_filter
-
-# From a check-in at 23:59 to the end of a day that a clock change lengthens.
-MAX_VISIT_DURATION = timedelta(hours=26)
 
 
 def build_visit_conditions(
@@ -30,7 +28,7 @@ def build_visit_conditions(
         yield build_status_filter(query.status, now)
     if query.date:
         day_start, day_end = get_day_bounds(query.date, site.time_zone)
-        yield check_in_at > day_start - MAX_VISIT_DURATION
+        yield check_in_at > day_start - MAX_DAY_DURATION
         yield check_in_at < day_end
         yield day_start <= CLOSED_AT
     if query.start_date:
@@ -57,7 +55,7 @@ def _build_word_filter(session: Session, site_id: UUID, words: list[str]) -> Col
         word_filter = build_search_filter(col(Visit.search_text), word)
         if host_ids := [host_id for host_id, name in host_names if word in name]:
             # A subquery is hashed once; `= ANY(array)` may scan the array for every visit.
-            host_id_rows = select(func.unnest(literal(host_ids, ARRAY(Uuid()))))
+            host_id_rows = select(func.unnest(build_uuid_array(host_ids)))
             word_filter |= col(Visit.host_employee_id).in_(host_id_rows)
         word_filters.append(word_filter)
     return and_(*word_filters)

@@ -1,15 +1,15 @@
 """The part of a visit that a terminal needs for checkout."""
 
 from datetime import datetime, timedelta
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, select
+from sqlalchemy import select
 from sqlmodel import Session, col
 
 from app.core.errors import ConflictError, NotFoundError
 from app.core.face_vectors import encode_face_vector
 from app.core.schemas import ApiModel
+from app.core.sql import AnyRow, AnySelect
 from app.visits.codes import parse_visit_code
 from app.visits.models import Visit, Visitor
 from app.visits.status import build_open_filter
@@ -28,7 +28,7 @@ class KioskVisit(ApiModel):
     model_id: str | None
 
 
-def select_kiosk_visits() -> Select[*tuple[Any, ...]]:
+def select_kiosk_visits() -> AnySelect:
     return select(
         col(Visit.id),
         col(Visit.code),
@@ -40,7 +40,7 @@ def select_kiosk_visits() -> Select[*tuple[Any, ...]]:
     ).join_from(Visit, Visitor)
 
 
-def build_kiosk_visit(row: Row[*tuple[Any, ...]]) -> KioskVisit:
+def build_kiosk_visit(row: AnyRow) -> KioskVisit:
     """Convert a row of `select_kiosk_visits`. The visit must be open."""
     face_vector = row.face_vector and encode_face_vector(row.face_vector)
     return KioskVisit.model_validate(row._asdict() | {"face_vector": face_vector})

@@ -4,14 +4,13 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import Label, Row, Select, SQLColumnExpression, inspect, select, tuple_
+from sqlalchemy import Label, SQLColumnExpression, inspect, select, tuple_
 from sqlmodel import Session, col
 
 from app.auth.callers import Caller
 from app.core.errors import NotFoundError
-from app.core.field_types import Instant
-from app.core.pagination import decode_cursor, split_page
+from app.core.pagination import TIME_KEY_ADAPTER, decode_cursor, split_page
+from app.core.sql import AnyRow, AnySelect
 from app.employees.models import Employee
 from app.invitations.models import Invitation
 from app.sites.access import build_site_filter
@@ -23,7 +22,6 @@ from app.visits.models import Visit, Visitor
 from app.visits.schemas import VisitListQuery, VisitPage, VisitResponse
 from app.visits.status import get_current_status
 
-SORT_KEY_ADAPTER = TypeAdapter(tuple[Instant, UUID])
 SORT_COLUMNS = (col(Visit.check_in_at), col(Visit.id))
 NEWEST_FIRST = [column.desc() for column in SORT_COLUMNS]
 
@@ -33,7 +31,7 @@ class VisitNotFoundError(NotFoundError):
         super().__init__("visitNotFound", f"Visit {visit_id} does not exist")
 
 
-def select_visits() -> Select[*tuple[Any, ...]]:
+def select_visits() -> AnySelect:
     return (
         select(
             *inspect(Visit).columns,
@@ -75,7 +73,7 @@ def read_visit(session: Session, caller: Caller, visit_id: UUID, now: datetime) 
 def list_visits(session: Session, site: Site, query: VisitListQuery, now: datetime) -> VisitPage:
     conditions = list(build_visit_conditions(session, site, query, now))
     if query.cursor:
-        conditions.append(tuple_(*SORT_COLUMNS) < decode_cursor(query.cursor, SORT_KEY_ADAPTER))
+        conditions.append(tuple_(*SORT_COLUMNS) < decode_cursor(query.cursor, TIME_KEY_ADAPTER))
     # The page is chosen before the joins, so their cost does not grow with the matches.
     page_ids = (
         select(col(Visit.id)).where(*conditions).order_by(*NEWEST_FIRST).limit(query.limit + 1)
@@ -95,7 +93,7 @@ def _select_user_name(user_id: SQLColumnExpression[Any], label: str) -> Label[st
     return select(col(AppUser.name)).where(col(AppUser.id) == user_id).label(label)
 
 
-def _build_visit(row: Row[*tuple[Any, ...]], now: datetime) -> VisitResponse:
+def _build_visit(row: AnyRow, now: datetime) -> VisitResponse:
     values = row._asdict()
     values["status"] = get_current_status(row.status, row.expires_at, now)
     values["visitor"] = values | {"id": row.visitor_id}

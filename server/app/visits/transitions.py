@@ -9,6 +9,7 @@ from app.auth.callers import Caller
 from app.core.errors import ConflictError
 from app.realtime.events import EventName, publish_event
 from app.sites.access import build_site_filter
+from app.terminals.clock_skew import correct_terminal_time
 from app.terminals.models import Terminal
 from app.users.models import AppUser
 from app.visits.closure import close_visits
@@ -16,7 +17,6 @@ from app.visits.models import OPEN_STATUSES, Visit, VisitStatus
 from app.visits.queries import VisitNotFoundError
 from app.visits.schemas import VisitVerification
 from app.visits.status import get_current_status
-from app.visits.terminal_time import correct_terminal_time
 
 ERROR_CODES_BY_STATUS = {
     VisitStatus.ON_SITE: "visitAlreadyVerified",

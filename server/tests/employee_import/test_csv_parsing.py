@@ -50,7 +50,7 @@ def test_equivalent_file_gives_the_clean_values(text):
         "No.,Employee ID,Name,Manager name\n1,7,Ana Gil Paz,Ben Li",
     ],
 )
-def test_usual_headings_are_recognised(text):
+def test_usual_headings_are_recognized(text):
     assert parse_values(text.encode()) == [("7", "Ana Gil Paz", None, None, None)]
 
 

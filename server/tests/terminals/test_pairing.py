@@ -4,16 +4,17 @@ from app.audit.models import AuditEntry
 from app.terminals.code_suffix import format_code_suffix
 from app.terminals.models import Terminal
 from harness.samples import PIN_HASH
+from harness.site_driver import build_auth_headers
 from tests.helpers import run_concurrently
 
 
 @pytest.fixture
 def post_terminal(admin_client, site):
-    def post(**overrides):
+    def send_request(**overrides):
         body = {"siteId": str(site.id), "label": "Lobby", "adminPinHash": PIN_HASH}
         return admin_client.post("/terminals", json=body | overrides)
 
-    return post
+    return send_request
 
 
 def test_the_returned_token_reads_the_kiosk_data(post_terminal, anonymous_client, site):
@@ -21,7 +22,7 @@ def test_the_returned_token_reads_the_kiosk_data(post_terminal, anonymous_client
 
     response = anonymous_client.get(
         f"/sites/{site.id}/kiosk-data",
-        headers={"Authorization": f"Bearer {pairing['terminalToken']}"},
+        headers=build_auth_headers(pairing["terminalToken"]),
     )
 
     assert response.json()["terminal"]["id"] == pairing["terminal"]["id"]

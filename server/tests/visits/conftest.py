@@ -1,6 +1,6 @@
-from uuid import uuid4
-
 import pytest
+
+from harness.samples import build_visit
 
 
 @pytest.fixture
@@ -12,18 +12,12 @@ def host(factory, site):
 
 @pytest.fixture
 def post_visit(terminal_client, host, clock):
-    def post(client=terminal_client, visitor=None, **overrides):
-        body = {
-            "id": str(uuid4()),
-            "visitor": {"name": "Lena Fischer", "company": "Brightside Ltd"} | (visitor or {}),
-            "hostEmployeeId": str(host.id),
-            "purpose": "Meeting",
-            "checkInAt": clock.now.isoformat(),
-            "agreementAcceptedAt": clock.now.isoformat(),
-        }
+    def send_request(client=terminal_client, visitor=None, **overrides):
+        visitor_fields = {"name": "Lena Fischer", "company": "Brightside Ltd"} | (visitor or {})
+        body = build_visit(host.id, clock.now, **visitor_fields)
         return client.post("/visits", json=body | overrides)
 
-    return post
+    return send_request
 
 
 @pytest.fixture
@@ -47,7 +41,7 @@ def list_visits(receptionist_client, site):
 
 @pytest.fixture
 def post_invitation(receptionist_client, site, host):
-    def post(**overrides):
+    def send_request(**overrides):
         body = {
             "siteId": str(site.id),
             "visitorName": "Lena Fischer",
@@ -59,7 +53,7 @@ def post_invitation(receptionist_client, site, host):
         }
         return receptionist_client.post("/invitations", json=body | overrides)
 
-    return post
+    return send_request
 
 
 @pytest.fixture

@@ -14,11 +14,11 @@ def get_names(visits):
 
 @pytest.fixture
 def export_visits(receptionist_client, site):
-    def export(**params):
+    def send_request(**params):
         params = {"siteId": site.id, "format": "csv"} | params
         return receptionist_client.get("/visits/export", params=params).raise_for_status().content
 
-    return export
+    return send_request
 
 
 def parse_csv(content):
