@@ -1,23 +1,24 @@
-from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from datetime import date, datetime
+from itertools import groupby
+from operator import itemgetter
 from typing import NamedTuple
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import ARRAY, Uuid, func, literal, or_, select
 from sqlmodel import Session
 
+from app.core.sql import AnyRow
 from app.exports.sheets import CellType, Column, Sheet, SheetRow
-from app.punches.employee_rows import ResultRow, build_punch_filter
+from app.punches.employee_rows import build_punch_filter
 from app.punches.models import PunchFlag, PunchKind, PunchMethod
 from app.punches.pairing import Period, select_shifts
 from app.timesheets.service import (
     EmployeeFilters,
-    get_max_employee_count,
     select_timesheet_employees,
 )
 
+FETCH_SIZE = 2000
 EMPLOYEE_COLUMNS = (Column("Employee number"), Column("Name", width=30), Column("Department"))
 # The two sheets share no numeric column, so that no sum over the CSV counts an hour twice.
 TOTALS = Sheet(
@@ -65,35 +66,42 @@ def generate_export_rows(
     """Yield each employee's total followed by the shifts that it is the sum of."""
     zone = ZoneInfo(period.site.time_zone)
     employees = session.connection().execute(select_timesheet_employees(period, filters)).all()
-    chunk_size = get_max_employee_count(period)
-    for start_index in range(0, len(employees), chunk_size):
-        chunk = employees[start_index : start_index + chunk_size]
-        shifts_by_employee = _read_shifts(session, period, chunk)
-        for employee in chunk:
-            shifts = shifts_by_employee[employee.employee_id]
-            yield from _generate_employee_rows(employee, shifts, zone)
+    for employee, shifts in zip(employees, _stream_shifts(session, period, employees), strict=True):
+        yield from _generate_employee_rows(employee, shifts, zone)
 
 
-def _read_shifts(
-    session: Session, period: Period, employees: Sequence[ResultRow]
-) -> defaultdict[UUID, list[ExportedShift]]:
-    shift = select_shifts(period, build_punch_filter(employees)).c
-    statement = select(
-        *shift["employee_id", "work_date", "kind"],
-        # Hidden seconds would make a subtraction in Excel disagree with the minutes.
-        func.date_trunc("minute", shift.at),
-        func.date_trunc("minute", shift.clock_out_at),
-        *shift["minutes", "flag"],
-        or_(shift.method == PunchMethod.ADMIN, shift.clock_out_method == PunchMethod.ADMIN.value),
-    ).order_by(shift.employee_id, shift.listed_at, shift.at)
-    shifts_by_employee = defaultdict(list)
-    for employee_id, *values in session.connection().execute(statement).all():
-        shifts_by_employee[employee_id].append(ExportedShift._make(values))
-    return shifts_by_employee
+def _stream_shifts(
+    session: Session, period: Period, employees: Sequence[AnyRow]
+) -> Iterator[list[ExportedShift]]:
+    """Yield the shifts of each of `employees` in turn, from one server-side cursor."""
+    shifts = select_shifts(period, build_punch_filter(employees))
+    shift = shifts.c
+    employee_ids = literal([employee.employee_id for employee in employees], ARRAY(Uuid()))
+    listed = func.unnest(employee_ids).table_valued("id", with_ordinality="rank").render_derived()
+    is_corrected = or_(
+        shift.method == PunchMethod.ADMIN, shift.clock_out_method == PunchMethod.ADMIN.value
+    )
+    statement = (
+        select(
+            listed.c.rank,
+            *shift["work_date", "kind"],
+            # Hidden seconds would make a subtraction in Excel disagree with the minutes.
+            func.date_trunc("minute", shift.at),
+            func.date_trunc("minute", shift.clock_out_at),
+            *shift["minutes", "flag"],
+            is_corrected,
+        )
+        # Unlike a left join, a full join is never planned as a nested loop.
+        .join_from(listed, shifts, listed.c.id == shift.employee_id, full=True)
+        .order_by(listed.c.rank, shift.listed_at, shift.at)
+        .execution_options(yield_per=FETCH_SIZE)
+    )
+    for _, rows in groupby(session.connection().execute(statement), key=itemgetter(0)):
+        yield [ExportedShift._make(row[1:]) for row in rows if row.kind]
 
 
 def _generate_employee_rows(
-    employee: ResultRow, shifts: Sequence[ExportedShift], zone: ZoneInfo
+    employee: AnyRow, shifts: Sequence[ExportedShift], zone: ZoneInfo
 ) -> Iterator[SheetRow]:
     identity = (employee.employee_number, employee.employee_name, employee.department)
     total_minutes = sum(shift.minutes or 0 for shift in shifts)

@@ -3,7 +3,7 @@ from io import BytesIO
 from openpyxl import load_workbook
 
 from app.audit.models import AuditEntry
-from app.timesheets import service
+from app.timesheets import export
 from tests.punches.helpers import create_shift
 
 
@@ -61,7 +61,7 @@ def test_times_are_site_local(create_client, factory):
 
 def test_file_does_not_depend_on_the_chunk_size(admin_client, site, workforce, monkeypatch):
     expected = export_csv_lines(admin_client, site)
-    monkeypatch.setattr(service, "MAX_EMPLOYEE_DAYS", 60)
+    monkeypatch.setattr(export, "FETCH_SIZE", 2)
 
     assert export_csv_lines(admin_client, site) == expected
 
