@@ -2,8 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { runQuery } from '../../dev/stack/database';
 import { STORE_IDS } from '../../src/services/terminal/terminalStores';
-import { HOUR_MS } from '../../src/services/time/durations';
-import { setClockOffset, setOnline, showPortrait } from '../browser/deviceControls';
+import { HOUR_MS, MINUTE_MS } from '../../src/services/time/durations';
+import { setOnline, showPortrait } from '../browser/deviceControls';
 import { test } from '../browser/fixtures';
 import { pressButton, signIn, waitForHeading } from '../browser/interactions';
 import { waitForSyncedKiosk } from '../browser/kioskInteractions';
@@ -43,7 +43,11 @@ async function disconnectKiosk(page: Page) {
 }
 
 async function restartWithClockOffset(page: Page, offsetMs: number) {
-  await setClockOffset(page, offsetMs);
+  // Set on exit, because a running app would compensate for the change.
+  await page.evaluate(
+    value => addEventListener('pagehide', () => window.preview.setClockOffset(value)),
+    offsetMs,
+  );
   await page.reload();
 }
 
@@ -104,19 +108,19 @@ test('an employee clocks in on one terminal and out on another', async ({
   organisation,
   openKiosk,
 }) => {
-  const entrance = await disconnectKiosk(await openKiosk());
+  const entrance = await openKiosk();
   const sideDoor = await openKiosk({ label: 'Side door' });
-  // Offline, nothing corrects the clock, so the first punch is two hours old.
-  await restartWithClockOffset(entrance, -2 * HOUR_MS);
   await clockByPin(entrance, employee);
-  await setOnline(entrance, true);
   await sideDoor.waitForFunction(
     () => Object.values(localStorage).some(value => value.includes('"kind":"in"')),
     null,
     { polling: 100, timeout: 10_000 },
   );
+  // Offline, nothing corrects the clock, so the second punch is past the 60 s guard.
+  await restartWithClockOffset(await disconnectKiosk(sideDoor), 2 * MINUTE_MS);
 
   await clockByPin(sideDoor, employee);
+  await setOnline(sideDoor, true);
 
   await expectPunchRows(organisation, [{ kind: 'in' }, { kind: 'out' }]);
 });
