@@ -1,6 +1,7 @@
 import { createFakeApi } from '../../dev/fakeApi/createFakeApi';
 import { FAKE_KIOSK_EMPLOYEE } from '../../dev/fakeApi/kioskRoutes';
 import type { PunchRequest } from '../../src/services/punch/recordPunch';
+import { RERUN_DELAY_MS } from '../../src/services/sync/syncLoop';
 import { createTerminalService } from '../../src/services/terminal/terminalService';
 import { STORE_IDS } from '../../src/services/terminal/terminalStores';
 import type { CheckInRequest } from '../../src/services/visit/visitCheckIn';
@@ -31,7 +32,7 @@ afterEach(() => {
 
 /** Lets requests in progress, and the reruns that they cause, finish. */
 export function flushSync() {
-  return jest.advanceTimersByTimeAsync(1_000);
+  return jest.advanceTimersByTimeAsync(RERUN_DELAY_MS + 1_000);
 }
 
 /** Moves every clock forward without running timers, as a sleeping device does. */

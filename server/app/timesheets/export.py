@@ -5,10 +5,10 @@ from operator import itemgetter
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, Uuid, func, literal, or_, select
+from sqlalchemy import func, or_, select
 from sqlmodel import Session
 
-from app.core.sql import AnyRow
+from app.core.sql import AnyRow, build_uuid_array
 from app.exports.sheets import CellType, Column, Sheet, SheetRow
 from app.punches.employee_rows import build_punch_filter
 from app.punches.models import PunchFlag, PunchKind, PunchMethod
@@ -76,7 +76,7 @@ def _stream_shifts(
     """Yield the shifts of each of `employees` in turn, from one server-side cursor."""
     shifts = select_shifts(period, build_punch_filter(employees))
     shift = shifts.c
-    employee_ids = literal([employee.employee_id for employee in employees], ARRAY(Uuid()))
+    employee_ids = build_uuid_array([employee.employee_id for employee in employees])
     listed = func.unnest(employee_ids).table_valued("id", with_ordinality="rank").render_derived()
     is_corrected = or_(
         shift.method == PunchMethod.ADMIN, shift.clock_out_method == PunchMethod.ADMIN.value

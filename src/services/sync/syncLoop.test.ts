@@ -28,6 +28,19 @@ test('requests during a run cause one more run', async () => {
   expect(runTask).toHaveBeenCalledTimes(2);
 });
 
+test('a request just after a run waits for the rerun delay', async () => {
+  const runTask = jest.fn().mockResolvedValue(undefined);
+  const loop = createLoop(runTask);
+  loop.requestRun();
+  await jest.advanceTimersByTimeAsync(RERUN_DELAY_MS - 1);
+
+  loop.requestRun();
+
+  expect(runTask).toHaveBeenCalledTimes(1);
+  await jest.advanceTimersByTimeAsync(1);
+  expect(runTask).toHaveBeenCalledTimes(2);
+});
+
 test.each([
   ['requestRun', 1],
   ['forceRun', 2],

@@ -34,10 +34,12 @@ export function createSyncLoop({ runTask, intervalMs, onError }: SyncLoopOptions
   let isRunning = false;
   let isStopped = false;
   let isRerunRequested = false;
+  let isInRerunDelay = false;
 
   async function runOnce(): Promise<void> {
     clearTimeout(timer);
     isRunning = true;
+    isInRerunDelay = false;
     isRerunRequested = false;
     try {
       await runTask();
@@ -50,15 +52,26 @@ export function createSyncLoop({ runTask, intervalMs, onError }: SyncLoopOptions
     }
     isRunning = false;
     if (!isStopped) {
-      const successDelayMs = isRerunRequested ? RERUN_DELAY_MS : intervalMs;
-      timer = setTimeout(runOnce, failureCount ? computeBackoffMs(failureCount) : successDelayMs);
+      isInRerunDelay = failureCount === 0;
+      timer = isInRerunDelay
+        ? setTimeout(endRerunDelay, RERUN_DELAY_MS)
+        : setTimeout(runOnce, computeBackoffMs(failureCount));
+    }
+  }
+
+  function endRerunDelay(): void {
+    isInRerunDelay = false;
+    if (isRerunRequested) {
+      void runOnce();
+    } else {
+      timer = setTimeout(runOnce, intervalMs - RERUN_DELAY_MS);
     }
   }
 
   function requestRun(): void {
-    if (isRunning) {
+    if (isRunning || isInRerunDelay) {
       isRerunRequested = true;
-    } else if (failureCount === 0 && !isRerunRequested && !isStopped) {
+    } else if (failureCount === 0 && !isStopped) {
       void runOnce();
     }
   }
@@ -67,7 +80,7 @@ export function createSyncLoop({ runTask, intervalMs, onError }: SyncLoopOptions
     requestRun,
     forceRun() {
       failureCount = 0;
-      isRerunRequested = false;
+      isInRerunDelay = false;
       requestRun();
     },
     resetBackoff() {
