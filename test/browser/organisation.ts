@@ -22,8 +22,7 @@ export function createUniqueEmail(name = 'user') {
 }
 
 /** Registers an admin with one site through the real API, so tests share no data. */
-export async function createOrganisation() {
-  const apiUrl = process.env.TEST_API_URL!;
+export async function createOrganisation(apiUrl = process.env.TEST_API_URL!) {
   const anonymousApi = createApiClient(apiUrl);
   const { data: admin } = await anonymousApi.post<AuthResponse>('/auth/register', {
     name: 'Maya Lindqvist',

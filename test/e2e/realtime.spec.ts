@@ -24,14 +24,18 @@ test('the app refreshes, reconnects and refetches when its token expired during 
   runWithApiServer(0, async ({ url, organisation, restartProcess, selectRows }) => {
     const clock = { getEpochMs: Date.now, getMonotonicMs: Date.now };
     const device = { storage: createMemoryStorage(), clock } as Device;
-    const { store } = createRuntime(device, networkTransport);
+    const { services, store } = createRuntime(device, networkTransport);
     const session = await organisation.logIn(organisation.admin.email);
     store.dispatch(serverUrlChanged(url));
     await store.dispatch(startSession(session));
     await store.dispatch(generatedApi.endpoints.listSites.initiate());
     const stopLiveUpdates = store.dispatch(startLiveUpdates());
     const getSiteName = () => store.getState().session.site?.name;
-    await organisation.api.patch(`/sites/${organisation.site.id}`, { name: 'Before restart' });
+    await services.staffClient.request({
+      method: 'PATCH',
+      url: `/sites/${organisation.site.id}`,
+      data: { name: 'Before restart' },
+    });
     await expect.poll(getSiteName).toBe('Before restart');
 
     await restartProcess(async () => {

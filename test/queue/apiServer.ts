@@ -65,8 +65,7 @@ export async function runWithApiServer<Result>(
   await prepareStack(config);
   try {
     await startProcess();
-    process.env.TEST_API_URL = url;
-    const organisation = await createOrganisation();
+    const organisation = await createOrganisation(url);
     return await runScenario({
       url,
       organisation,

@@ -41,15 +41,15 @@ async function copyPickedFile(uri: string): Promise<string> {
 
 async function pickSpreadsheet(): Promise<PickedDocument | null> {
   try {
-    const [document] = await pick({ type: SPREADSHEET_TYPES });
-    const fileName = document.name ?? 'import';
+    const [pickedFile] = await pick({ type: SPREADSHEET_TYPES });
+    const fileName = pickedFile.name ?? 'import';
     // keepLocalCopy refuses an empty file on Android; the server explains that case to the user.
-    const uri = document.size === 0 ? document.uri : await copyPickedFile(document.uri);
+    const uri = pickedFile.size === 0 ? pickedFile.uri : await copyPickedFile(pickedFile.uri);
     return {
       fileName,
-      byteCount: document.size,
+      byteCount: pickedFile.size,
       // Android refuses a multipart file that has no type.
-      formFile: { uri, name: fileName, type: document.type ?? 'application/octet-stream' },
+      formFile: { uri, name: fileName, type: pickedFile.type ?? 'application/octet-stream' },
     };
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
