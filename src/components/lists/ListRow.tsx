@@ -11,6 +11,7 @@ import { Text } from '../text/Text';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  subtitleLineCount?: number;
   icon?: IconSource;
   leading?: ReactNode;
   /** Muted text at the end of the row, such as the current setting. */
@@ -27,6 +28,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount = 2,
   icon,
   leading,
   value,
@@ -47,7 +49,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
+          <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

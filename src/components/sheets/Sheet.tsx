@@ -45,7 +45,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { isTablet } = useLayoutSize();
   const bottomSpacing = isTablet
-    ? { marginBottom: insets.bottom + 24 }
+    ? { marginBottom: insets.bottom + 16 }
     : { paddingBottom: insets.bottom + 16 };
 
   return (
@@ -78,20 +78,20 @@ export function Sheet({
             bottomSpacing,
           ]}
         >
-          <View style={styles.header}>
-            <View style={styles.titles}>
-              <Text role="heading" variant="heading" numberOfLines={3}>
-                {title}
-              </Text>
-              {subtitle !== undefined && (
-                <Text variant="caption" color="textMuted">
-                  {subtitle}
-                </Text>
-              )}
-            </View>
-            <IconButton icon={X} size={size} label={t('actions.close')} onPress={onClose} />
-          </View>
           <ControlFillContext value="input">
+            <View style={styles.header}>
+              <View style={styles.titles}>
+                <Text role="heading" variant="heading" numberOfLines={3}>
+                  {title}
+                </Text>
+                {subtitle !== undefined && (
+                  <Text variant="caption" color="textMuted">
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+              <IconButton icon={X} size={size} label={t('actions.close')} onPress={onClose} />
+            </View>
             {hasList ? (
               <View style={[styles.content, styles.fullHeight]}>{children}</View>
             ) : (

@@ -22,7 +22,7 @@ import {
   useRegisterAdminMutation,
 } from '../../redux/api/generatedApi';
 import { startSession } from '../../redux/sessionThunks';
-import { registrationSchema } from '../../services/auth/accountSchemas';
+import { firstRegistrationSchema, registrationSchema } from '../../services/auth/accountSchemas';
 import { NEXT_FIELD_PROPS } from '../../components/inputs/fieldProps';
 import { AccountFields } from './AccountFields';
 
@@ -36,7 +36,7 @@ function RegistrationForm({ email, requiresSetupCode }: RegistrationFormProps): 
   const dispatch = useAppDispatch();
   const [registerAdmin] = useRegisterAdminMutation();
   const form = useForm({
-    resolver: zodResolver(registrationSchema),
+    resolver: zodResolver(requiresSetupCode ? firstRegistrationSchema : registrationSchema),
     defaultValues: { name: '', email, password: '', setupCode: '' },
   });
   const { submitForm, isSubmitting, errorText } = useFormSubmit(

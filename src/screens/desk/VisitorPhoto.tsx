@@ -36,6 +36,7 @@ export function VisitorPhoto({ name, photoKey, size }: VisitorPhotoProps): React
             accessible
             aria-label={name}
             source={{ uri: photoUri }}
+            resizeMode="contain"
             style={{ height: height * 0.55, borderRadius: RADII.card }}
           />
         </Sheet>

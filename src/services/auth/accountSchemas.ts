@@ -35,6 +35,10 @@ export const passwordChangeSchema = z.object({
 
 export const registrationSchema = newAccountSchema.extend({ setupCode: z.string() });
 
+export const firstRegistrationSchema = newAccountSchema.extend({
+  setupCode: z.string().trim().min(1, 'auth:errors.invalidSetupCode'),
+});
+
 export const credentialsSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
 export const resetRequestSchema = z.object({ email: emailSchema });

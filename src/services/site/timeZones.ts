@@ -7,12 +7,11 @@ export function isKnownTimeZone(timeZone: string): boolean {
   return moment.tz.zone(timeZone) !== null;
 }
 
-/** `firstZone` and then the zones that are named after a place. */
+/** `firstZone`, then each country's zones, which leaves out obsolete aliases, then UTC. */
 export function listTimeZones(firstZone: string): string[] {
-  const geographicZones = moment.tz.names().filter(name => GEOGRAPHIC_ZONE_PATTERN.test(name));
-  return isKnownTimeZone(firstZone)
-    ? [...new Set([firstZone, ...geographicZones])]
-    : geographicZones;
+  const countryZones = moment.tz.countries().flatMap(country => moment.tz.zonesForCountry(country));
+  const firstZones = isKnownTimeZone(firstZone) ? [firstZone] : [];
+  return [...new Set([...firstZones, ...countryZones.sort(), 'UTC'])];
 }
 
 /** "America/New_York" becomes "New York, America". */

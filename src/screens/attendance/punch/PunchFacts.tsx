@@ -16,7 +16,10 @@ export function PunchFacts({ punch }: { punch: PunchDetail }): ReactElement {
   const styles = useStyles();
   const facts = [
     { label: t('punch.method'), value: t(`methods.${punch.method}`) },
-    { label: t('punch.score'), value: punch.score?.toFixed(2) },
+    {
+      label: t('punch.score'),
+      value: punch.method === 'face' ? punch.score?.toFixed(2) : undefined,
+    },
     { label: t('punch.terminal'), value: punch.terminalLabel },
   ].filter(fact => fact.value);
   return (

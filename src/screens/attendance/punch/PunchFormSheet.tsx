@@ -98,6 +98,7 @@ export function PunchFormSheet(props: PunchFormSheetProps): ReactElement {
       />
       {editedPunchId === undefined && (
         <ChipGroup
+          isWrapping
           label={t('form.reasonsLabel')}
           options={reasons.map(label => ({ value: label, label }))}
           value={note}

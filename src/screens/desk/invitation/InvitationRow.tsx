@@ -7,6 +7,7 @@ import { useCurrentSite } from '../../../hooks/useSession';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import type { InvitationResponse } from '../../../redux/api/generatedApi';
 import { PersonRow, type SelectableRowProps } from '../PersonRow';
+import { StatusBadge } from '../StatusBadge';
 
 interface InvitationRowProps extends SelectableRowProps {
   invitation: InvitationResponse;
@@ -30,7 +31,13 @@ export function InvitationRow({
         host: invitation.hostName ?? t('removedHost'),
       })}
       trailing={
-        <Badge label={isToday ? formatTime(invitation.scheduledAt) : formatDate(invitation.date)} />
+        invitation.status === 'cancelled' ? (
+          <StatusBadge status="cancelled" />
+        ) : (
+          <Badge
+            label={isToday ? formatTime(invitation.scheduledAt) : formatDate(invitation.date)}
+          />
+        )
       }
     />
   );

@@ -27,7 +27,11 @@ export function EnrolmentModal({
   const { t } = useTranslation('people');
   const { status, reportError, retryCamera } = useCameraAccess();
   const pinOnlyButton = onUsePinOnly && (
-    <Button variant="secondary" label={t('enrolment.usePinOnly')} onPress={onUsePinOnly} />
+    <Button
+      variant={status === 'denied' || status === 'broken' ? 'primary' : 'secondary'}
+      label={t('enrolment.usePinOnly')}
+      onPress={onUsePinOnly}
+    />
   );
   return (
     <Modal

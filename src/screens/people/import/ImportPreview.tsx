@@ -71,6 +71,7 @@ export function ImportPreview({
         </Text>
       )}
       <ChipGroup
+        isWrapping
         label={t('import.filterLabel')}
         options={filterOptions}
         value={filter}

@@ -67,7 +67,7 @@ test('a marked row stays in the missing list until the filter is chosen again', 
 test('a search narrows the rows but not the missing count', async () => {
   await openRollCall({ rollCall: RUNNING });
 
-  await fillField('Search name, department or company', 'jose');
+  await fillField('Name, department or company', 'jose');
 
   expect(screen.getByRole('checkbox')).toHaveAccessibleName('José Ruiz');
   expect(screen.getByText('3 missing')).toBeOnTheScreen();

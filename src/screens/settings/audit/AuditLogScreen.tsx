@@ -37,6 +37,7 @@ export function AuditLogScreen(): ReactElement {
   return (
     <StackScreen eyebrow={site.name} title={t('audit.title')}>
       <ChipGroup
+        isWrapping
         label={t('audit.filter')}
         options={FILTERS.map(value => ({ value, label: t(`audit.categories.${value}`) }))}
         value={filter}

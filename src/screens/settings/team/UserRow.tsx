@@ -19,6 +19,7 @@ export function UserRow({
       leading={<Avatar name={user.name} />}
       title={user.name}
       subtitle={user.email}
+      subtitleLineCount={1}
       trailing={
         <Badge
           label={t(`roles.${user.role}`)}

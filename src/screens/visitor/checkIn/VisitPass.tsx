@@ -12,6 +12,7 @@ import { encodeJpegUri } from '../../../services/api/jpegUri';
 import { createThemedStyles } from '../../../themes/createThemedStyles';
 import { useTheme } from '../../../themes/ThemeProvider';
 import { RADII } from '../../../themes/tokens';
+import { useFontScale } from '../../../themes/useFontScale';
 import { useLayoutSize } from '../../../themes/useLayoutSize';
 
 /** A visit code fits the smallest QR symbol. Whole points per module keep its edges sharp. */
@@ -23,13 +24,16 @@ export function VisitPass({ receipt }: { receipt: CheckInReceipt }): ReactElemen
   const styles = useStyles();
   const { colors } = useTheme();
   const { isTablet } = useLayoutSize();
+  const fontScale = useFontScale();
+  // With large text on a phone, the photo would push the QR code off the screen.
+  const isPhotoShown = isTablet || fontScale === 1;
   const { code, jpeg, hostName: host } = receipt;
   const { name, company } = receipt.details;
   const photoUri = useMemo(() => jpeg && encodeJpegUri(jpeg), [jpeg]);
 
   return (
     <Card style={[styles.pass, isTablet && styles.tabletPass]}>
-      <Avatar name={name} photoUri={photoUri} size={isTablet ? 112 : 64} />
+      {isPhotoShown && <Avatar name={name} photoUri={photoUri} size={isTablet ? 112 : 64} />}
       <View style={styles.section}>
         <Text
           variant={isTablet && name.length <= MAX_LARGE_NAME_LENGTH ? 'title' : 'heading'}
