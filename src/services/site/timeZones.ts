@@ -1,8 +1,5 @@
 import moment from 'moment-timezone';
 
-const GEOGRAPHIC_ZONE_PATTERN =
-  /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/|^UTC$/;
-
 export function isKnownTimeZone(timeZone: string): boolean {
   return moment.tz.zone(timeZone) !== null;
 }
