@@ -1,7 +1,7 @@
 from datetime import date
 
-from pydantic import Field
-from pydantic.dataclasses import dataclass
+from pydantic import Field, with_config
+from typing_extensions import TypedDict
 
 from app.core.pagination import Page
 from app.core.schemas import ApiModel
@@ -9,9 +9,9 @@ from app.punches.models import PunchFlag
 from app.punches.schemas import EmployeeReference
 
 
-# A page has tens of thousands of these, and a model allocates several objects for each.
-@dataclass(slots=True, config=ApiModel.model_config)
-class TimesheetDay:
+# A page has tens of thousands of these, and a dict validates faster than a model.
+@with_config(ApiModel.model_config)
+class TimesheetDay(TypedDict):
     date: date
     worked_minutes: int
     flags: tuple[PunchFlag, ...]

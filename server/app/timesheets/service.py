@@ -2,8 +2,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Subquery, distinct, func, or_, select, text
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import ColumnElement, Subquery, distinct, func, or_, select
 from sqlmodel import Session, col
 
 from app.core.sql import AnyRow, AnySelect
@@ -82,12 +81,17 @@ def _read_days(
     session: Session, period: Period, employees: Sequence[AnyRow]
 ) -> dict[UUID, list[dict[str, Any]]]:
     day = select_employee_days(period, build_punch_filter(employees)).c
-    day_object = func.json_build_object(
-        *("date", day.work_date),
-        *("worked_minutes", day.minutes),
-        *("flags", func.coalesce(day.flags, text("'{}'"))),
-    )
-    # One row for each employee costs far less to read than one for each day.
-    days = func.json_agg(aggregate_order_by(day_object, day.work_date))
-    statement = select(day.employee_id, days).group_by(day.employee_id)
-    return dict(session.connection().execute(statement).all())
+    # Arrays for each employee cost far less to build and read than a row or an object for each day.
+    statement = select(
+        day.employee_id,
+        func.array_agg(day.work_date),
+        func.array_agg(day.minutes),
+        func.json_agg(day.flags),
+    ).group_by(day.employee_id)
+    return {
+        employee_id: [
+            {"date": work_date, "worked_minutes": minutes, "flags": flags or ()}
+            for work_date, minutes, flags in sorted(zip(*columns, strict=True))
+        ]
+        for employee_id, *columns in session.connection().execute(statement)
+    }
